@@ -1,0 +1,43 @@
+import * as z from 'zod';
+import {DAY_MS} from './dates.js';
+import {dateSchema, getFieldErrors, reasonSchema} from './fields.js';
+import {CHAT_OPEN_DAYS_AFTER_CLOSE} from './limits.js';
+import {getSide} from './roles.js';
+
+export const OPEN_STATUSES = ['sent', 'accepted', 'delayed'];
+export const CLOSED_STATUSES = ['completed', 'cancelled'];
+export const LAB_VISIBLE_STATUSES = [...OPEN_STATUSES, ...CLOSED_STATUSES];
+export const STATUSES = ['draft', ...LAB_VISIBLE_STATUSES];
+
+const NEXT_STATUSES_BY_SIDE = {
+  practice: {draft: ['sent'], sent: ['cancelled']},
+  lab: {sent: ['accepted'], accepted: ['delayed', 'completed'], delayed: ['delayed', 'completed']},
+};
+
+export function canTransition(role, fromStatus, toStatus) {
+  return NEXT_STATUSES_BY_SIDE[getSide(role)][fromStatus]?.includes(toStatus) ?? false;
+}
+
+/** Returns the date that the lab currently works to. Overdue and further delays are measured from it. */
+export function getEffectiveDueDate(labCase) {
+  return labCase.proposedDueDate ?? labCase.dueDate;
+}
+
+export function buildDelaySchema(labCase) {
+  return z.object({
+    proposedDueDate: dateSchema.refine(date => date > getEffectiveDueDate(labCase), 'not-after-due-date'),
+    reason: reasonSchema,
+  });
+}
+
+/** Returns a validation code for each invalid field of delay. */
+export function validateDelay(labCase, delay) {
+  return getFieldErrors(buildDelaySchema(labCase).safeParse(delay));
+}
+
+export function isChatWritable(labCase, now) {
+  if (CLOSED_STATUSES.includes(labCase.status)) {
+    return now < labCase.closedAt + CHAT_OPEN_DAYS_AFTER_CLOSE * DAY_MS;
+  }
+  return labCase.status !== 'draft';
+}

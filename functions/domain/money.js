@@ -1,0 +1,92 @@
+import currencyCodes from 'currency-codes';
+
+// ISO 4217 codes that start with X are metals, funds and test codes, except for these regional currencies.
+const REGIONAL_CURRENCIES = ['XAF', 'XCD', 'XOF', 'XPF'];
+const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([ .,'])(\d{2,3}\1)*\d{3}$/;
+
+export const CURRENCIES = currencyCodes
+  .codes()
+  .filter(currency => !currency.startsWith('X') || REGIONAL_CURRENCIES.includes(currency));
+
+/** Returns the ISO 4217 exponent. Intl's value differs between ICU versions, which would rescale stored amounts. */
+export function getMinorUnitDigits(currency) {
+  if (!CURRENCIES.includes(currency)) {
+    throw new RangeError(`currency must be an ISO 4217 code, received ${currency}`);
+  }
+  return currencyCodes.code(currency).digits;
+}
+
+export function convertToMajorUnits(minorUnits, currency) {
+  return minorUnits / 10 ** getMinorUnitDigits(currency);
+}
+
+function formatAmount(minorUnits, currency, locale, options) {
+  const digits = getMinorUnitDigits(currency);
+  return convertToMajorUnits(minorUnits, currency).toLocaleString(locale, {
+    minimumFractionDigits: digits,
+    maximumFractionDigits: digits,
+    ...options,
+  });
+}
+
+export function formatPrice(minorUnits, currency, locale) {
+  return formatAmount(minorUnits, currency, locale, {style: 'currency', currency});
+}
+
+/** Formats a price for a text field. parsePrice returns minorUnits for the result. */
+export function formatPriceInput(minorUnits, currency, locale) {
+  return formatAmount(minorUnits, currency, locale, {useGrouping: false});
+}
+
+function normalizeNumberText(text) {
+  return text
+    .normalize('NFKC')
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, digit => digit.charCodeAt(0) % 16)
+    .replace(/[\u0966-\u096f\u09e6-\u09ef]/g, digit => (digit.charCodeAt(0) % 16) - 6)
+    .replace(/\u066b/g, '.')
+    .replace(/\u066c/g, ',')
+    .replace(/\u2019/g, "'")
+    .replace(/[\u200e\u200f\u061c]/g, '')
+    .toUpperCase();
+}
+
+function removeCurrencyLabel(text, currency, locale) {
+  const symbols = [locale, 'en-US'].map(symbolLocale =>
+    normalizeNumberText(formatPrice(0, currency, symbolLocale)).replace(/\s*0([.,]0+)?\s*/, ''),
+  );
+  // People type "$" for "CA$" and "US$".
+  const shortSymbols = symbols.map(symbol => symbol.replace(/[A-Z.\s]/g, ''));
+  const label = [currency, ...symbols, ...shortSymbols].find(candidate => candidate && text.includes(candidate));
+  return text.replace(label ?? '', ' ').trim();
+}
+
+/** Returns [integerText, fractionText], or null when the separator of a text such as "1,200" is ambiguous. */
+function splitAtDecimalSeparator(text, minorUnitDigits, locale) {
+  const [, integerText, separator, fractionText] = /^(.*)([.,])(\d*)$/.exec(text) ?? [];
+  if (!separator || integerText.includes(separator)) {
+    return [text, ''];
+  }
+  const [, groupSeparator, decimalSeparator] = /(\D)567(\D)5/.exec(
+    (1234567.5).toLocaleString(locale, {numberingSystem: 'latn'}),
+  );
+  if (separator === decimalSeparator || !GROUPED_INTEGER_PATTERN.test(text)) {
+    return [integerText, fractionText];
+  }
+  return separator === groupSeparator && minorUnitDigits < 3 ? [text, ''] : null;
+}
+
+/** Returns the typed price in minor units, or null when text is invalid, ambiguous or has too many decimals. */
+export function parsePrice(text, currency, locale) {
+  const minorUnitDigits = getMinorUnitDigits(currency);
+  const numberText = removeCurrencyLabel(normalizeNumberText(text), currency, locale);
+  const parts = /\d/.test(numberText) && splitAtDecimalSeparator(numberText, minorUnitDigits, locale);
+  if (!parts) {
+    return null;
+  }
+  const [integerText, fractionText] = parts;
+  const isIntegerValid = /^\d*$/.test(integerText) || GROUPED_INTEGER_PATTERN.test(integerText);
+  const minorUnits = Number(integerText.replace(/\D/g, '') + fractionText.padEnd(minorUnitDigits, '0'));
+  return isIntegerValid && fractionText.length <= minorUnitDigits && Number.isSafeInteger(minorUnits)
+    ? minorUnits
+    : null;
+}

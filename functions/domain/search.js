@@ -1,0 +1,41 @@
+import deburr from 'lodash.deburr';
+
+const MAX_PREFIX_LENGTH = 20;
+const WORD_SEPARATOR_PATTERN = /[^\p{L}\p{M}\p{N}]+/u;
+
+function normalizeText(text) {
+  // Decomposition handles stacked diacritics (ễ); deburr handles letters that do not decompose (ø, ł, ß).
+  return deburr(text.normalize('NFKD')).toLowerCase();
+}
+
+function splitWords(text) {
+  return normalizeText(text).split(WORD_SEPARATOR_PATTERN).filter(Boolean);
+}
+
+/** Returns the words of text, and each punctuated compound joined, so that "obrien" and "brien" find O'Brien. */
+function getIndexedWords(text) {
+  return text.split(/\s+/).flatMap(compound => {
+    const parts = splitWords(compound);
+    return parts.length > 1 ? [...parts, parts.join('')] : parts;
+  });
+}
+
+function getWordPrefixes(word) {
+  const characters = [...word].slice(0, MAX_PREFIX_LENGTH);
+  return characters.map((_, index) => characters.slice(0, index + 1).join(''));
+}
+
+export function getSearchPrefixes(text) {
+  return [...new Set(getIndexedWords(text).flatMap(getWordPrefixes))];
+}
+
+/** Returns the array-contains value for query, which is its longest word, or null when query has no word. */
+export function getQueryPrefix(query) {
+  const [longestWord] = splitWords(query).sort((first, second) => second.length - first.length);
+  return longestWord ? getWordPrefixes(longestWord).at(-1) : null;
+}
+
+export function matchesSearch(text, query) {
+  const indexedWords = getIndexedWords(text);
+  return splitWords(query).every(queryWord => indexedWords.some(word => word.startsWith(queryWord)));
+}
