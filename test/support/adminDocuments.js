@@ -1,0 +1,36 @@
+import {
+  collection,
+  connectFirestoreEmulator,
+  doc,
+  getDoc,
+  getDocs,
+  getFirestore,
+  query,
+  setDoc,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
+import {parseSnapshot} from '../../functions/domain/snapshots';
+import {createTestApp, TEST_PROJECT} from './emulators';
+
+// The emulator skips the security rules for the "owner" token.
+const firestore = getFirestore(createTestApp());
+connectFirestoreEmulator(firestore, TEST_PROJECT.host, TEST_PROJECT.emulators.firestore.port, {mockUserToken: 'owner'});
+
+export async function readDocument(path) {
+  return parseSnapshot(await getDoc(doc(firestore, path)));
+}
+
+/** Reads the documents at path that match every [field, operator, value] filter. */
+export async function readCollection(path, ...filters) {
+  const snapshot = await getDocs(query(collection(firestore, path), ...filters.map(filter => where(...filter))));
+  return snapshot.docs.map(parseSnapshot);
+}
+
+export function writeDocument(path, fields) {
+  return setDoc(doc(firestore, path), fields);
+}
+
+export function updateDocument(path, fields) {
+  return updateDoc(doc(firestore, path), fields);
+}

@@ -1,0 +1,12 @@
+import {deleteApp, getApps} from 'firebase/app';
+
+// Node's fetch pool outlives each test file. Synchronous Babel transforms block the event loop beyond the
+// emulators' 5 s keep-alive timeout, so a reused socket fails with auth/network-request-failed.
+const nodeFetch = global.fetch;
+global.fetch = (url, options) => {
+  const headers = new Headers(options?.headers);
+  headers.set('connection', 'close');
+  return nodeFetch(url, {...options, headers});
+};
+
+afterAll(() => Promise.all(getApps().map(deleteApp)));
