@@ -6,12 +6,13 @@ import {generateCode} from '../common/generateCode.js';
 import {createRefusal} from '../common/refusals.js';
 import {registrationSchema} from '../domain/account.js';
 import {REPORT_SECTIONS} from '../domain/reports.js';
+import {buildUser} from './buildUser.js';
+import {assertLoginExists} from './logins.js';
 
 function createAccountDocuments(transaction, auth, {role, displayName, organizationName, currency, timeZone}) {
   const organizationReference = getFirestore().collection('organizations').doc();
   const orgId = organizationReference.id;
   const isLab = role === 'technician';
-  const createdAt = FieldValue.serverTimestamp();
 
   transaction.create(organizationReference, {
     kind: isLab ? 'lab' : 'practice',
@@ -23,18 +24,10 @@ function createAccountDocuments(transaction, auth, {role, displayName, organizat
     address: '',
     phone: '',
     licenseNumber: '',
-    createdAt,
+    createdAt: FieldValue.serverTimestamp(),
     deletedAt: null,
   });
-  transaction.create(getReference(`users/${auth.uid}`), {
-    email: auth.token.email,
-    role,
-    displayName,
-    orgId,
-    toothNotation: null,
-    language: null,
-    createdAt,
-  });
+  transaction.create(getReference(`users/${auth.uid}`), buildUser({email: auth.token.email, role, displayName, orgId}));
   if (isLab) {
     transaction.create(getReference(`reportConfigs/${orgId}`), {
       labId: orgId,
@@ -46,6 +39,7 @@ function createAccountDocuments(transaction, auth, {role, displayName, organizat
 }
 
 export const registerAccount = defineCallable({inputSchema: registrationSchema}, async (registration, auth) => {
+  await assertLoginExists(auth.uid);
   const orgId = await getFirestore().runTransaction(async transaction => {
     const user = await readDocument(`users/${auth.uid}`, transaction);
     if (user && user.role !== registration.role) {

@@ -10,3 +10,20 @@ export async function readDocument(path, transaction) {
   const reference = getReference(path);
   return parseSnapshot(await (transaction ? transaction.get(reference) : reference.get()));
 }
+
+/** Builds a query for the documents at path that match every [field, operator, value] filter. */
+export function buildQuery(path, ...filters) {
+  return filters.reduce((query, filter) => query.where(...filter), getFirestore().collection(path));
+}
+
+/** Reads the documents that match query, inside transaction when one is given. */
+export async function readDocuments(query, transaction) {
+  const snapshot = await (transaction ? transaction.get(query) : query.get());
+  return snapshot.docs.map(parseSnapshot);
+}
+
+/** Counts the documents that match query, inside transaction when one is given. */
+export async function countDocuments(query, transaction) {
+  const snapshot = await (transaction ? transaction.get(query.count()) : query.count().get());
+  return snapshot.data().count;
+}

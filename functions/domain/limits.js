@@ -21,3 +21,5 @@ export const MAX_PHOTO_EDGE_PIXELS = 2048;
 
 export const CHAT_OPEN_DAYS_AFTER_CLOSE = 30;
 export const INVITE_CODE_VALID_DAYS = 7;
+export const MAX_FAILED_CODE_ATTEMPTS = 10;
+export const CODE_ATTEMPT_WINDOW_MINUTES = 15;

@@ -28,6 +28,17 @@ function hasValidBridge({groupKind, teeth, ponticTeeth}) {
   return isOneSpan && hasRetainer && ponticTeeth.every(toothNumber => teeth.includes(toothNumber));
 }
 
+function checkUniqueIds(entries, context) {
+  entries.forEach(({id}, index) => {
+    if (id && entries.findIndex(entry => entry.id === id) < index) {
+      context.addIssue({code: 'custom', message: 'duplicate-id', path: [index, 'id']});
+    }
+  });
+}
+
+const materialDetailSchema = buildOptionalTextSchema(MAX_MATERIAL_DETAIL_LENGTH);
+const shadeSchema = buildOptionalTextSchema(MAX_SHADE_LENGTH).refine(Boolean, 'shade-required');
+
 const lineSchema = z
   .object({
     id: idSchema.nullish(),
@@ -35,8 +46,8 @@ const lineSchema = z
     teeth: teethSchema.min(1, 'teeth-required').transform(sortTeeth),
     ponticTeeth: teethSchema.nullish().transform(teeth => sortTeeth(teeth ?? [])),
     serviceItemId: z.string('item-required').pipe(idSchema),
-    materialDetail: buildOptionalTextSchema(MAX_MATERIAL_DETAIL_LENGTH),
-    shade: buildOptionalTextSchema(MAX_SHADE_LENGTH).refine(Boolean, 'shade-required'),
+    materialDetail: materialDetailSchema,
+    shade: shadeSchema,
     quantity: buildIntegerSchema(1, MAX_QUANTITY).nullish(),
     details: detailsSchema,
   })
@@ -59,8 +70,12 @@ const photoSchema = z.object({
 export const prescriptionSchema = z.object({
   patientId: z.string('patient-required').pipe(idSchema),
   labId: z.string('lab-required').pipe(idSchema),
-  lines: z.array(lineSchema).min(1, 'teeth-required').max(MAX_LINE_COUNT, `too-many-lines:${MAX_LINE_COUNT}`),
-  photos: z.array(photoSchema).max(MAX_PHOTO_COUNT, `too-many-photos:${MAX_PHOTO_COUNT}`),
+  lines: z
+    .array(lineSchema)
+    .min(1, 'teeth-required')
+    .max(MAX_LINE_COUNT, `too-many-lines:${MAX_LINE_COUNT}`)
+    .superRefine(checkUniqueIds),
+  photos: z.array(photoSchema).max(MAX_PHOTO_COUNT, `too-many-photos:${MAX_PHOTO_COUNT}`).superRefine(checkUniqueIds),
   dueDate: dateSchema,
   notes: buildOptionalTextSchema(MAX_NOTES_LENGTH),
   enclosures: z
@@ -76,3 +91,13 @@ export const prescriptionSchema = z.object({
 export function buildSendablePrescriptionSchema(today) {
   return prescriptionSchema.extend({dueDate: dateSchema.refine(date => date > today, 'before-tomorrow')});
 }
+
+/** The amendable fields of a sent line. An absent or null field parses as null, which leaves it unchanged. */
+export const lineUpdatesSchema = z.strictObject(
+  {
+    shade: shadeSchema.nullable().default(null),
+    materialDetail: materialDetailSchema.nullable().default(null),
+    details: detailsSchema.nullable().default(null),
+  },
+  'not-amendable',
+);
