@@ -1,0 +1,23 @@
+import {parseArgs} from 'node:util';
+import {getReference, readDocument} from '../../functions/common/documents.js';
+import {DEV_PROJECT, LOGINS} from '../devProject.mjs';
+import {buildDemoBusiness} from './demo/buildDemoBusiness.mjs';
+import {clearProject, connectAdminApp, runWithoutTriggers} from './emulatorAdmin.mjs';
+import {writeBusiness} from './writeBusiness.mjs';
+
+// Written last and exported with the data, so an interrupted seed is cleared and repeated on the next start.
+const COMPLETION_MARKER_PATH = 'devSeed/completion';
+
+const {values: options} = parseArgs({options: {'if-missing': {type: 'boolean'}}});
+
+connectAdminApp(DEV_PROJECT);
+const isSkipped = options['if-missing'] && (await readDocument(COMPLETION_MARKER_PATH));
+if (!isSkipped) {
+  const business = buildDemoBusiness();
+  console.log(`Seeding ${DEV_PROJECT.projectId} with ${business.casePlans.length} cases…`);
+  await runWithoutTriggers(DEV_PROJECT, async () => {
+    await clearProject(DEV_PROJECT);
+    await writeBusiness(business, {projectId: DEV_PROJECT.projectId, password: LOGINS.password});
+    await getReference(COMPLETION_MARKER_PATH).set({completedAt: new Date()});
+  });
+}

@@ -1,0 +1,67 @@
+import {getAuth} from 'firebase-admin/auth';
+import {getFirestore} from 'firebase-admin/firestore';
+import {getReference} from '../../functions/common/documents.js';
+import {getThumbnailPath} from '../../functions/domain/photoPaths.js';
+import {incrementMonthlyStats} from '../../functions/reports/incrementMonthlyStats.js';
+import {createMediaFiles} from '../functions/mediaFiles.js';
+import {buildAccountDocuments} from './documents/accountDocuments.mjs';
+import {buildCaseDocuments, numberCasePlans} from './documents/caseDocuments.mjs';
+import {buildDraftDocument} from './documents/draftDocument.mjs';
+import {listUploads} from './documents/planPhotos.mjs';
+import {buildReferencedDocuments} from './documents/referencedDocuments.mjs';
+import {renderPhoto} from './illustrations/renderPhoto.mjs';
+
+const ITEMS_PER_BATCH = 50;
+
+async function writeInBatches(items, addWrites) {
+  for (let startIndex = 0; startIndex < items.length; startIndex += ITEMS_PER_BATCH) {
+    const batch = getFirestore().batch();
+    items.slice(startIndex, startIndex + ITEMS_PER_BATCH).forEach(item => addWrites(batch, item));
+    await batch.commit();
+  }
+}
+
+function addDocument(batch, [collectionPath, {id, ...fields}]) {
+  batch.set(getReference(`${collectionPath}/${id}`), fields);
+}
+
+function addCase(batch, casePlan) {
+  const {documents, statsContribution} = buildCaseDocuments(casePlan);
+  documents.forEach(document => addDocument(batch, document));
+  if (statsContribution) {
+    incrementMonthlyStats(batch, casePlan.lab.id, statsContribution);
+  }
+}
+
+async function createLogin({userId, email, role, organization}, password) {
+  await getAuth().createUser({uid: userId, email, password});
+  await getAuth().setCustomUserClaims(userId, {role, orgId: organization.id});
+}
+
+async function storeUpload(mediaFiles, {path, svg, uploaderId}) {
+  const {photo, thumbnail} = await renderPhoto(svg);
+  await mediaFiles.writeFile(path, photo, uploaderId);
+  await mediaFiles.writeFile(getThumbnailPath(path), thumbnail, uploaderId);
+}
+
+/**
+ * Writes business through the default admin app. business is {members, serviceItems, patients, casePlans}, and
+ * optionally draftPlans and extraDocuments. A document is [collectionPath, {id, ...fields}] throughout the seed.
+ */
+export async function writeBusiness(business, {projectId, password}) {
+  const {members, draftPlans = [], extraDocuments = []} = business;
+  const casePlans = numberCasePlans(business.casePlans);
+  const documents = [
+    ...members.flatMap(buildAccountDocuments),
+    ...buildReferencedDocuments({...business, casePlans}),
+    ...draftPlans.map(buildDraftDocument),
+    ...extraDocuments,
+  ];
+  const mediaFiles = createMediaFiles(projectId);
+  await Promise.all([
+    ...members.map(member => createLogin(member, password)),
+    ...[...casePlans, ...draftPlans].flatMap(listUploads).map(upload => storeUpload(mediaFiles, upload)),
+    writeInBatches(documents, addDocument),
+    writeInBatches(casePlans, addCase),
+  ]);
+}
