@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {normalizeDigits} from './digits.js';
 import {MAX_NAME_LENGTH, MAX_REASON_LENGTH, MIN_REASON_LENGTH} from './limits.js';
 
 // A schema's messages are validation codes, optionally with arguments ("too-long:120"), which the app translates.
@@ -27,6 +28,7 @@ export function buildIntegerTextSchema(minimum, maximum) {
   return z
     .string()
     .trim()
+    .overwrite(normalizeDigits)
     .regex(/^\d*$/, `out-of-range:${minimum}:${maximum}`)
     .transform(text => (text === '' ? null : Number(text)))
     .pipe(buildIntegerSchema(minimum, maximum).nullable());

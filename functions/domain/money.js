@@ -1,8 +1,11 @@
 import currencyCodes from 'currency-codes';
+import {normalizeDigits} from './digits.js';
 
 // ISO 4217 codes that start with X are metals, funds and test codes, except for these regional currencies.
 const REGIONAL_CURRENCIES = ['XAF', 'XCD', 'XOF', 'XPF'];
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([ .,'])(\d{2,3}\1)*\d{3}$/;
+// A dash in place of the decimals, as in "120,-", marks a whole amount.
+const WHOLE_AMOUNT_DASH_PATTERN = /(\d[.,])[-\u2013\u2014]{1,2}$/;
 
 export const CURRENCIES = currencyCodes
   .codes()
@@ -39,14 +42,12 @@ export function formatPriceInput(minorUnits, currency, locale) {
 }
 
 function normalizeNumberText(text) {
-  return text
-    .normalize('NFKC')
-    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, digit => digit.charCodeAt(0) % 16)
-    .replace(/[\u0966-\u096f\u09e6-\u09ef]/g, digit => (digit.charCodeAt(0) % 16) - 6)
+  return normalizeDigits(text)
     .replace(/\u066b/g, '.')
     .replace(/\u066c/g, ',')
     .replace(/\u2019/g, "'")
     .replace(/[\u200e\u200f\u061c]/g, '')
+    .trim()
     .toUpperCase();
 }
 
@@ -54,10 +55,12 @@ function removeCurrencyLabel(text, currency, locale) {
   const symbols = [locale, 'en-US'].map(symbolLocale =>
     normalizeNumberText(formatPrice(0, currency, symbolLocale)).replace(/\s*0([.,]0+)?\s*/, ''),
   );
-  // People type "$" for "CA$" and "US$".
-  const shortSymbols = symbols.map(symbol => symbol.replace(/[A-Z.\s]/g, ''));
-  const label = [currency, ...symbols, ...shortSymbols].find(candidate => candidate && text.includes(candidate));
-  return text.replace(label ?? '', ' ').trim();
+  // People type "kr" for "kr.", and "$" for "CA$" and "US$".
+  const shortSymbols = symbols.flatMap(symbol => [symbol.replace(/\.$/, ''), symbol.replace(/[A-Z.\s]/g, '')]);
+  const label = [currency, ...symbols, ...shortSymbols].find(
+    candidate => candidate && (text.startsWith(candidate) || text.endsWith(candidate)),
+  );
+  return text.replace(label ?? '', '').trim();
 }
 
 /** Returns [integerText, fractionText], or null when the separator of a text such as "1,200" is ambiguous. */
@@ -67,7 +70,7 @@ function splitAtDecimalSeparator(text, minorUnitDigits, locale) {
     return [text, ''];
   }
   const [, groupSeparator, decimalSeparator] = /(\D)567(\D)5/.exec(
-    (1234567.5).toLocaleString(locale, {numberingSystem: 'latn'}),
+    normalizeNumberText((1234567.5).toLocaleString(locale)),
   );
   if (separator === decimalSeparator || !GROUPED_INTEGER_PATTERN.test(text)) {
     return [integerText, fractionText];
@@ -78,7 +81,8 @@ function splitAtDecimalSeparator(text, minorUnitDigits, locale) {
 /** Returns the typed price in minor units, or null when text is invalid, ambiguous or has too many decimals. */
 export function parsePrice(text, currency, locale) {
   const minorUnitDigits = getMinorUnitDigits(currency);
-  const numberText = removeCurrencyLabel(normalizeNumberText(text), currency, locale);
+  const unlabelledText = removeCurrencyLabel(normalizeNumberText(text), currency, locale);
+  const numberText = unlabelledText.replace(WHOLE_AMOUNT_DASH_PATTERN, '$1');
   const parts = /\d/.test(numberText) && splitAtDecimalSeparator(numberText, minorUnitDigits, locale);
   if (!parts) {
     return null;

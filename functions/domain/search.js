@@ -1,11 +1,12 @@
 import deburr from 'lodash.deburr';
 
 const MAX_PREFIX_LENGTH = 20;
-const WORD_SEPARATOR_PATTERN = /[^\p{L}\p{M}\p{N}]+/u;
+// Unicode classifies the apostrophes U+02BB and U+02BC as letters.
+const WORD_SEPARATOR_PATTERN = /[^\p{L}\p{M}\p{N}]|[\u02bb\u02bc]/u;
 
 function normalizeText(text) {
   // Decomposition handles stacked diacritics (ễ); deburr handles letters that do not decompose (ø, ł, ß).
-  return deburr(text.normalize('NFKD')).toLowerCase();
+  return deburr(text.normalize('NFKD').toLowerCase());
 }
 
 function splitWords(text) {
