@@ -1,0 +1,6 @@
+export const account = {
+  signIn: 'Sign in',
+  signOut: 'Sign out',
+  email: 'E-mail',
+  password: 'Password',
+};

@@ -1,0 +1,56 @@
+import dayjs from 'dayjs';
+import {formatPrice} from '../../functions/domain/money';
+
+const DATE_STYLES = {
+  shortDate: {day: 'numeric', month: 'short'},
+  shortDateWithYear: {day: 'numeric', month: 'short', year: 'numeric'},
+  date: {weekday: 'short', day: 'numeric', month: 'short'},
+  longDate: {day: 'numeric', month: 'long', year: 'numeric'},
+  weekday: {weekday: 'short'},
+  month: {month: 'long', year: 'numeric'},
+  monthName: {month: 'long'},
+  shortMonth: {month: 'short'},
+  time: {hour: 'numeric', minute: '2-digit'},
+};
+
+/**
+ * Creates the formatters for locale. A date argument is a calendar date (YYYY-MM-DD or YYYY-MM), which is shown as it
+ * is, or epoch milliseconds, which are shown in the device's time zone.
+ */
+export function createFormatters(locale, strings) {
+  // Constructing an Intl formatter is slow on Hermes.
+  const dateFormatsByStyle = {};
+
+  function formatInStyle(date, style) {
+    dateFormatsByStyle[style] ??= new Intl.DateTimeFormat(locale, DATE_STYLES[style]);
+    return dateFormatsByStyle[style].format(dayjs(date).toDate());
+  }
+
+  function formatWithYearIfNeeded(date, style) {
+    return formatInStyle(date, dayjs().isSame(date, 'year') ? style : 'shortDateWithYear');
+  }
+
+  function formatDay(date) {
+    if (dayjs().isSame(date, 'day')) {
+      return strings.common.today;
+    }
+    const isYesterday = dayjs().subtract(1, 'day').isSame(date, 'day');
+    return isYesterday ? strings.common.yesterday : formatWithYearIfNeeded(date, 'date');
+  }
+
+  return {
+    locale,
+    formatShortDate: date => formatWithYearIfNeeded(date, 'shortDate'),
+    formatDate: date => formatWithYearIfNeeded(date, 'date'),
+    formatLongDate: date => formatInStyle(date, 'longDate'),
+    formatWeekday: date => formatInStyle(date, 'weekday'),
+    formatMonth: date => formatInStyle(date, 'month'),
+    formatMonthName: date => formatInStyle(date, 'monthName'),
+    formatShortMonth: date => formatInStyle(date, 'shortMonth'),
+    formatTime: date => formatInStyle(date, 'time'),
+    formatDay,
+    formatDayAndTime: date => `${formatDay(date)}, ${formatInStyle(date, 'time')}`,
+    formatNumber: (value, options) => value.toLocaleString(locale, options),
+    formatPrice: (minorUnits, currency) => formatPrice(minorUnits, currency, locale),
+  };
+}

@@ -1,0 +1,5 @@
+import {getReactNativePersistence} from 'firebase/auth';
+
+export function createAuthPersistence(storage) {
+  return getReactNativePersistence(storage);
+}

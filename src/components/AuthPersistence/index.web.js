@@ -1,0 +1,5 @@
+import {indexedDBLocalPersistence} from 'firebase/auth';
+
+export function createAuthPersistence() {
+  return indexedDBLocalPersistence;
+}
