@@ -1,0 +1,12 @@
+import {View} from 'react-native';
+import {createUseStyles} from '../theme/createUseStyles';
+import {RADII, SHADOWS} from '../theme/metrics';
+
+export function Card({gap = 12, style, ...viewProps}) {
+  const styles = useStyles();
+  return <View style={[styles.card, {gap}, style]} {...viewProps} />;
+}
+
+const useStyles = createUseStyles(({colors}) => ({
+  card: {padding: 14, borderRadius: RADII.card, backgroundColor: colors.surface, boxShadow: SHADOWS.card},
+}));

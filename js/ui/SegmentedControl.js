@@ -1,0 +1,38 @@
+import {View} from 'react-native';
+import {createUseStyles} from '../theme/createUseStyles';
+import {MIN_TOUCH_SIZE, RADII, SHADOWS} from '../theme/metrics';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+/** One choice among a few options [{value, label}]. label names the group for screen readers. */
+export function SegmentedControl({label, options, value, onChange}) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}>
+            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+              <Text variant="captionStrong" color={isSelected ? 'onSurface' : 'onSurfaceVariant'} isCentered>
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createUseStyles(({colors}) => ({
+  track: {flexDirection: 'row', borderRadius: RADII.sheet, backgroundColor: colors.surfaceVariant},
+  segment: {flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, padding: 4, borderRadius: RADII.sheet},
+  thumb: {flexGrow: 1, justifyContent: 'center', paddingHorizontal: 8, borderRadius: RADII.sheet},
+  selectedThumb: {backgroundColor: colors.surfaceRaised, boxShadow: SHADOWS.card},
+}));

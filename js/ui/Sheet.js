@@ -1,0 +1,86 @@
+import {useEffect} from 'react';
+import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
+import {SafeAreaProvider, useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useStrings} from '../strings/LocalizationProvider';
+import {createUseStyles} from '../theme/createUseStyles';
+import {RADII, SCREEN_MARGIN} from '../theme/metrics';
+import {useIsWideLayout} from '../theme/useIsWideLayout';
+import {IconButton} from './IconButton';
+import {Row} from './Layout';
+import {Text} from './Text';
+import {ToastHost} from './toast/ToastHost';
+
+const SLIDE_DISTANCE = 48;
+
+function SheetPanel({title, onClose, footer, children}) {
+  const styles = useStyles();
+  const strings = useStrings();
+  const insets = useSafeAreaInsets();
+  const isWideLayout = useIsWideLayout();
+  const offset = useSharedValue(SLIDE_DISTANCE);
+  const slideStyle = useAnimatedStyle(() => ({transform: [{translateY: offset.get()}]}));
+
+  useEffect(() => {
+    offset.set(withTiming(0, {duration: 200}));
+  }, [offset]);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.backdrop, isWideLayout && styles.centered, {paddingTop: insets.top + SCREEN_MARGIN}]}>
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <Animated.View style={[styles.panel, isWideLayout ? styles.dialog : {paddingBottom: insets.bottom}, slideStyle]}>
+        <Row isSpread style={styles.header}>
+          <Text role="heading" aria-level={2} variant="title" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon="close" label={strings.common.close} color="onSurfaceVariant" onPress={onClose} />
+        </Row>
+        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled" bounces={false}>
+          {children}
+        </ScrollView>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A bottom sheet, or a dialog in the wide layout. It is open while it is rendered. */
+export function Sheet(props) {
+  return (
+    <Modal
+      aria-label={props.title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={props.onClose}>
+      <SafeAreaProvider>
+        <SheetPanel {...props} />
+        <ToastHost edge="top" />
+      </SafeAreaProvider>
+    </Modal>
+  );
+}
+
+const useStyles = createUseStyles(({colors}) => ({
+  backdrop: {flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.backdrop},
+  centered: {justifyContent: 'center'},
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 520,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+  },
+  dialog: {marginBottom: SCREEN_MARGIN, padding: 8, borderRadius: RADII.sheet},
+  header: {paddingLeft: SCREEN_MARGIN, paddingRight: 6, paddingTop: 12},
+  title: {flex: 1},
+  content: {gap: 12, padding: SCREEN_MARGIN, paddingTop: 8},
+  footer: {gap: 10, padding: SCREEN_MARGIN, paddingTop: 4},
+}));
