@@ -1,0 +1,4 @@
+import {registerApp} from './js/App';
+import {createReleaseServices} from './js/services/releaseServices';
+
+registerApp(createReleaseServices());

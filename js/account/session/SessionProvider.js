@@ -1,0 +1,23 @@
+import {createContext, useContext, useEffect, useState} from 'react';
+import {useStore} from 'zustand';
+import {useServices} from '../../services/ServicesProvider';
+import {createSessionStore, followAuthState} from './sessionStore';
+
+const SessionStoreContext = createContext(null);
+
+export function SessionProvider({children}) {
+  const {firebase, storage} = useServices();
+  const [sessionStore] = useState(() => createSessionStore(storage));
+
+  useEffect(() => followAuthState(sessionStore, firebase), [sessionStore, firebase]);
+
+  return <SessionStoreContext value={sessionStore}>{children}</SessionStoreContext>;
+}
+
+export function useSessionStore() {
+  return useContext(SessionStoreContext);
+}
+
+export function useIdentity() {
+  return useStore(useSessionStore(), ({identity, isRegistering}) => (isRegistering ? null : identity));
+}

@@ -1,0 +1,22 @@
+import {createStackNavigator} from '@react-navigation/stack';
+import {useMemo} from 'react';
+import {buildGateLinking} from './linking';
+import {NavigationRoot} from './NavigationRoot';
+import {renderScreenBoundary, useStackScreenOptions} from './screenOptions';
+
+const Stack = createStackNavigator();
+
+/** A plain stack for the screens that stand before the app, such as Sign in and the Paywall. */
+export function GateNavigator({routes}) {
+  const screenOptions = useStackScreenOptions();
+  const linking = useMemo(() => buildGateLinking(routes), [routes]);
+  return (
+    <NavigationRoot routes={routes} linking={linking}>
+      <Stack.Navigator screenOptions={screenOptions} screenLayout={renderScreenBoundary}>
+        {routes.map(({name, component}) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationRoot>
+  );
+}

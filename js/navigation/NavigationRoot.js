@@ -1,0 +1,24 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {useMemo} from 'react';
+import {useTheme} from 'react-native-paper';
+import {useStrings} from '../strings/LocalizationProvider';
+
+export function NavigationRoot({routes, linking, children}) {
+  const {dark, colors} = useTheme();
+  const strings = useStrings();
+  const theme = useMemo(
+    () => ({...DefaultTheme, dark, colors: {...DefaultTheme.colors, background: colors.background}}),
+    [dark, colors],
+  );
+
+  function formatPageTitle(options, focusedRoute) {
+    const title = routes.find(route => route.name === focusedRoute?.name)?.getTitle(strings);
+    return [title, strings.common.appName].filter(Boolean).join(' · ');
+  }
+
+  return (
+    <NavigationContainer theme={theme} linking={linking} documentTitle={{formatter: formatPageTitle}}>
+      {children}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,20 @@
+import {signedOutRoutes} from '../account/accountRoutes';
+import {useIdentity} from '../account/session/SessionProvider';
+import {QueryProvider} from '../services/queries/QueryProvider';
+import {SplashScreen} from '../ui/screen/SplashScreen';
+import {AccountGate} from './AccountGate';
+import {GateNavigator} from './GateNavigator';
+
+export function SessionGate() {
+  const identity = useIdentity();
+  if (identity === undefined) {
+    return <SplashScreen />;
+  }
+  // Signing out, or leaving a lab, changes the scope and so deletes the cached data.
+  const scopeId = identity ? `${identity.userId}:${identity.orgId}` : 'signed-out';
+  return (
+    <QueryProvider key={scopeId} scopeId={scopeId}>
+      {identity ? <AccountGate identity={identity} /> : <GateNavigator routes={signedOutRoutes} />}
+    </QueryProvider>
+  );
+}

@@ -1,0 +1,3 @@
+export function PrescriptionPrefetch() {
+  return null;
+}

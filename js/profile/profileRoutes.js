@@ -1,0 +1,2 @@
+export const lockedProfileRoutes = [];
+export const profileRoutes = [];

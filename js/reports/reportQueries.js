@@ -1,0 +1,3 @@
+export function getReportConfigQuery(labId) {
+  return {documentPath: `reportConfigs/${labId}`, isPersisted: true};
+}

@@ -1,0 +1,2 @@
+export const lockedSubscriptionRoutes = [];
+export const subscriptionRoutes = [];

@@ -1,0 +1,3 @@
+export function ToothNotationProvider({children}) {
+  return children;
+}
