@@ -18,7 +18,13 @@ const createPhoneProject = platform => ({
 const serverProject = {
   displayName: 'server',
   testEnvironment: 'node',
-  roots: ['<rootDir>/functions', '<rootDir>/test/functions', '<rootDir>/test/rules'],
+  roots: [
+    '<rootDir>/functions',
+    '<rootDir>/test/functions',
+    '<rootDir>/test/rules',
+    '<rootDir>/test/contracts',
+    '<rootDir>/dev',
+  ],
   testMatch: TEST_MATCH,
   setupFilesAfterEnv: ['<rootDir>/test/support/setupEmulators.js'],
 };

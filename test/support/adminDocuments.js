@@ -1,6 +1,7 @@
 import {
   collection,
   connectFirestoreEmulator,
+  deleteDoc,
   doc,
   getDoc,
   getDocs,
@@ -33,4 +34,8 @@ export function writeDocument(path, fields) {
 
 export function updateDocument(path, fields) {
   return updateDoc(doc(firestore, path), fields);
+}
+
+export function deleteDocument(path) {
+  return deleteDoc(doc(firestore, path));
 }

@@ -1,0 +1,13 @@
+import {RESTORATION_TYPES} from '../../functions/domain/serviceItem';
+
+function getGroupName(serviceItem) {
+  return serviceItem.active ? serviceItem.restorationType : 'inactive';
+}
+
+/** Returns the non-empty groups [{name, serviceItems}]: one per restoration type, and then the inactive items. */
+export function groupServiceItems(serviceItems) {
+  const sortedItems = [...serviceItems].sort((first, second) => first.name.localeCompare(second.name));
+  return [...RESTORATION_TYPES, 'inactive']
+    .map(name => ({name, serviceItems: sortedItems.filter(serviceItem => getGroupName(serviceItem) === name)}))
+    .filter(group => group.serviceItems.length > 0);
+}

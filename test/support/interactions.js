@@ -1,0 +1,14 @@
+import {fireEventAsync, screen} from '@testing-library/react-native';
+
+/** Waits for an enabled control and presses it. view defaults to the app that was rendered last. */
+export async function pressControl(role, name, view = screen) {
+  await fireEventAsync.press(await view.findByRole(role, {name, disabled: false}));
+}
+
+export function pressButton(name, view) {
+  return pressControl('button', name, view);
+}
+
+export async function enterText(label, text, view = screen) {
+  await fireEventAsync.changeText(await view.findByLabelText(label), text);
+}

@@ -1,0 +1,39 @@
+import {randomUUID} from 'node:crypto';
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {render} from '@testing-library/react-native';
+import {deleteApp} from 'firebase/app';
+import {Linking} from 'react-native';
+import {createDevServices} from '../../dev/createDevServices';
+import {signIn} from '../../js/account/authentication';
+import {App} from '../../js/App';
+import {TEST_PROJECT} from './emulators';
+
+/** A device keeps its storage across restarts. Assign to modes to change how the fakes behave. */
+function createDevice() {
+  const appName = randomUUID();
+  return {appName, storage: createAsyncStorage(appName), modes: {store: 'succeed', media: 'normal'}};
+}
+
+/**
+ * Renders the whole phone app against the emulators, signed in as account if one is given, and opened by the deep link
+ * cuspline://{path} if one is given. Returns {device, services, view}, where view has this app's queries.
+ */
+export async function launchApp({account, path, device = createDevice()} = {}) {
+  const services = createDevServices({...device, project: TEST_PROJECT, getMode: fakeName => device.modes[fakeName]});
+  if (account) {
+    await signIn(services, account);
+  }
+  Linking.getInitialURL.mockResolvedValue(path ? `cuspline://${path}` : null);
+  return {device, services, view: render(<App services={services} />)};
+}
+
+/** Ends the app's process: everything is lost except the device's storage. */
+export async function terminateApp({services, view}) {
+  view.unmount();
+  await deleteApp(services.firebase.app);
+}
+
+export async function restartApp(app, {path} = {}) {
+  await terminateApp(app);
+  return launchApp({device: app.device, path});
+}
