@@ -7,7 +7,8 @@ import {getStoredMode, setStoredMode} from './storedModes';
 const PAGE_CSS = `
   main { flex: 1; overflow: auto; padding: 24px max(16px, 50% - 320px); color-scheme: light; color: #10262a;
     background: #f2f6f6; font: 15px/1.5 system-ui, sans-serif; accent-color: #0a7878; }
-  h1 { margin: 0; }
+  h1, input { margin: 0; }
+  a { color: #0a7878; }
   h2 { margin: 0 0 4px; font-size: 17px; }
   p { margin: 4px 0; }
   section { margin-top: 16px; padding: 16px; border-radius: 16px; background: #fff; }
