@@ -1,5 +1,5 @@
 import {printAsync, printToFileAsync} from 'expo-print';
-import FileSystem from 'react-native-fs';
+import {moveFile} from 'react-native-fs';
 import {shareCachedFile} from '../Share/cachedFiles';
 
 export const CAN_SHARE_PDF = true;
@@ -28,5 +28,5 @@ export async function printHtml({html, paperSize}) {
 export async function sharePdf({html, paperSize, fileName}) {
   // expo-print names the file with a UUID, and the share sheet shows the name on disk.
   const {uri} = await printToFileAsync(getPrintOptions(html, paperSize));
-  await shareCachedFile({fileName, mimeType: 'application/pdf', createFile: path => FileSystem.moveFile(uri, path)});
+  await shareCachedFile({fileName, mimeType: 'application/pdf', createFile: path => moveFile(uri, path)});
 }

@@ -1,7 +1,12 @@
 export const CAN_SHARE_PDF = false;
 
+const FRAME_ID = 'print-frame';
+
 function loadFrame(html) {
+  // The previous frame remains when the browser does not dispatch afterprint.
+  document.getElementById(FRAME_ID)?.remove();
   const frame = document.createElement('iframe');
+  frame.id = FRAME_ID;
   // allow-scripts is omitted, so html cannot execute code. print() requires both listed tokens.
   frame.setAttribute('sandbox', 'allow-modals allow-same-origin');
   frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';

@@ -1,4 +1,4 @@
-import FileSystem from 'react-native-fs';
+import {writeFile} from 'react-native-fs';
 import Share from 'react-native-share';
 import {shareCachedFile} from './cachedFiles';
 
@@ -10,5 +10,5 @@ export async function shareText(text) {
 
 /** Shares the string content as a UTF-8 file. Resolves when the sheet is dismissed too. */
 export function shareFile({fileName, mimeType, content}) {
-  return shareCachedFile({fileName, mimeType, createFile: path => FileSystem.writeFile(path, content, 'utf8')});
+  return shareCachedFile({fileName, mimeType, createFile: path => writeFile(path, content, 'utf8')});
 }
