@@ -1,1 +1,42 @@
-export const teeth = {};
+export const teeth = {
+  notations: {
+    fdi: 'FDI',
+    universal: 'Universal',
+    palmer: 'Palmer',
+  },
+  toothCount: count => (count === 1 ? '1 tooth' : `${count} teeth`),
+  teethTitle: (count, numbers) => `${count === 1 ? 'Tooth' : 'Teeth'} ${numbers}`,
+  bridgeTitle: numbers => `Bridge ${numbers}`,
+  archTitles: {
+    upper: 'Upper arch',
+    lower: 'Lower arch',
+    both: 'Both arches',
+  },
+  quadrants: {
+    upperRight: 'upper right',
+    upperLeft: 'upper left',
+    lowerLeft: 'lower left',
+    lowerRight: 'lower right',
+  },
+  types: {
+    centralIncisor: 'central incisor',
+    lateralIncisor: 'lateral incisor',
+    canine: 'canine',
+    firstPremolar: 'first premolar',
+    secondPremolar: 'second premolar',
+    firstMolar: 'first molar',
+    secondMolar: 'second molar',
+    thirdMolar: 'third molar',
+  },
+  permanentToothName: (type, quadrant) => `${quadrant} ${type}`,
+  primaryToothName: (type, quadrant) => `${quadrant} primary ${type}`,
+  spanName: (firstName, lastName) => `${firstName} to ${lastName}`,
+  pontic: 'pontic',
+  anchor: 'start of the bridge',
+  chartLabel: notationName => `Tooth chart, ${notationName} notation`,
+  chartDescription: teethText => `Tooth chart: ${teethText}`,
+  upper: 'Upper',
+  lower: 'Lower',
+  right: 'R',
+  left: 'L',
+};

@@ -1,1 +1,42 @@
-export const teeth = {};
+export const teeth = {
+  notations: {
+    fdi: 'FDI',
+    universal: 'Universal',
+    palmer: 'Palmer',
+  },
+  toothCount: count => (count === 1 ? '1 diente' : `${count} dientes`),
+  teethTitle: (count, numbers) => `${count === 1 ? 'Diente' : 'Dientes'} ${numbers}`,
+  bridgeTitle: numbers => `Puente ${numbers}`,
+  archTitles: {
+    upper: 'Arcada superior',
+    lower: 'Arcada inferior',
+    both: 'Ambas arcadas',
+  },
+  quadrants: {
+    upperRight: 'superior derecho',
+    upperLeft: 'superior izquierdo',
+    lowerLeft: 'inferior izquierdo',
+    lowerRight: 'inferior derecho',
+  },
+  types: {
+    centralIncisor: 'incisivo central',
+    lateralIncisor: 'incisivo lateral',
+    canine: 'canino',
+    firstPremolar: 'primer premolar',
+    secondPremolar: 'segundo premolar',
+    firstMolar: 'primer molar',
+    secondMolar: 'segundo molar',
+    thirdMolar: 'tercer molar',
+  },
+  permanentToothName: (type, quadrant) => `${type} ${quadrant}`,
+  primaryToothName: (type, quadrant) => `${type} temporal ${quadrant}`,
+  spanName: (firstName, lastName) => `del ${firstName} al ${lastName}`,
+  pontic: 'póntico',
+  anchor: 'inicio del puente',
+  chartLabel: notationName => `Odontograma, notación ${notationName}`,
+  chartDescription: teethText => `Odontograma: ${teethText}`,
+  upper: 'Superior',
+  lower: 'Inferior',
+  right: 'D',
+  left: 'I',
+};

@@ -1,1 +1,42 @@
-export const teeth = {};
+export const teeth = {
+  notations: {
+    fdi: 'FDI',
+    universal: 'Universelle',
+    palmer: 'Palmer',
+  },
+  toothCount: count => (count < 2 ? `${count} dent` : `${count} dents`),
+  teethTitle: (count, numbers) => `${count === 1 ? 'Dent' : 'Dents'} ${numbers}`,
+  bridgeTitle: numbers => `Bridge ${numbers}`,
+  archTitles: {
+    upper: 'Arcade supérieure',
+    lower: 'Arcade inférieure',
+    both: 'Deux arcades',
+  },
+  quadrants: {
+    upperRight: 'supérieure droite',
+    upperLeft: 'supérieure gauche',
+    lowerLeft: 'inférieure gauche',
+    lowerRight: 'inférieure droite',
+  },
+  types: {
+    centralIncisor: 'incisive centrale',
+    lateralIncisor: 'incisive latérale',
+    canine: 'canine',
+    firstPremolar: 'première prémolaire',
+    secondPremolar: 'deuxième prémolaire',
+    firstMolar: 'première molaire',
+    secondMolar: 'deuxième molaire',
+    thirdMolar: 'troisième molaire',
+  },
+  permanentToothName: (type, quadrant) => `${type} ${quadrant}`,
+  primaryToothName: (type, quadrant) => `${type} temporaire ${quadrant}`,
+  spanName: (firstName, lastName) => `${firstName} à ${lastName}`,
+  pontic: 'intermédiaire',
+  anchor: 'début du bridge',
+  chartLabel: notationName => `Schéma dentaire, notation ${notationName}`,
+  chartDescription: teethText => `Schéma dentaire\u00a0: ${teethText}`,
+  upper: 'Maxillaire',
+  lower: 'Mandibule',
+  right: 'D',
+  left: 'G',
+};

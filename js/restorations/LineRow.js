@@ -1,0 +1,68 @@
+import {StyleSheet} from 'react-native';
+import {getLineTotal} from '../../functions/domain/pricing';
+import {useFormatters, useStrings} from '../strings/LocalizationProvider';
+import {ArchThumbnail} from '../teeth/ArchThumbnail';
+import {useToothFormatters} from '../teeth/useToothFormatters';
+import {Column, Row} from '../ui/Layout';
+import {Text} from '../ui/Text';
+import {LineDetails} from './LineDetails';
+import {ShadeChip} from './ShadeChip';
+
+export function isLinePriced(line, currency) {
+  return Boolean(currency) && Number.isInteger(line.unitPriceSnapshot);
+}
+
+/** One restoration: a line or a line summary. Amounts need currency and line.unitPriceSnapshot. */
+export function LineRow({line, currency, action}) {
+  const strings = useStrings().restorations;
+  const {formatPrice} = useFormatters();
+  const {formatTeeth, formatToothNumbers, formatTeethInWords} = useToothFormatters();
+  const {teeth, ponticTeeth, quantity} = line;
+  const isPriced = isLinePriced(line, currency);
+  const summaryParts = [
+    formatTeeth(teeth),
+    ponticTeeth.length > 0 && strings.pontics(ponticTeeth.length, formatToothNumbers(ponticTeeth)),
+    isPriced && `${quantity}\u00a0×\u00a0${formatPrice(line.unitPriceSnapshot, currency)}`,
+    !isPriced && quantity > 1 && strings.quantity(quantity),
+  ];
+  return (
+    <Column gap={10}>
+      <Row gap={10} style={styles.topAligned}>
+        <ArchThumbnail teeth={teeth} />
+        <Column isFlexible>
+          <Row isSpread style={styles.topAligned}>
+            <Text variant="subtitle" style={styles.description}>
+              {line.itemName}
+            </Text>
+            {isPriced && (
+              <Text variant="subtitle" isTabular>
+                {formatPrice(getLineTotal(line), currency)}
+              </Text>
+            )}
+          </Row>
+          <Row isSpread style={styles.topAligned}>
+            <Column isFlexible>
+              <Text variant="caption">{summaryParts.filter(Boolean).join(' · ')}</Text>
+              <Text variant="caption" color="onSurfaceVariant">
+                {formatTeethInWords(teeth)}
+              </Text>
+            </Column>
+            {Boolean(line.shade) && (
+              <Row style={styles.shade}>
+                <ShadeChip shade={line.shade} />
+              </Row>
+            )}
+          </Row>
+        </Column>
+      </Row>
+      <LineDetails line={line} />
+      {action}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  topAligned: {alignItems: 'flex-start'},
+  description: {flex: 1},
+  shade: {maxWidth: '45%', marginTop: 2},
+});
