@@ -12,12 +12,12 @@ function createTransientError(message) {
 }
 
 async function readLocalFile(localUri) {
-  try {
-    const response = await fetch(localUri);
-    return await response.arrayBuffer();
-  } catch (error) {
-    throw new AppError('media-not-found', `localUri ${localUri} is unreadable: ${error.message}`);
+  // For a missing file, a browser's fetch rejects, and Expo's resolves with status 404.
+  const response = await fetch(localUri).catch(() => null);
+  if (!response?.ok) {
+    throw new AppError('media-not-found', `localUri ${localUri} is unreadable`);
   }
+  return response.arrayBuffer();
 }
 
 /**

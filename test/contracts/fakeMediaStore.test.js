@@ -38,6 +38,15 @@ describe('transport', () => {
     await expect(mediaStore.getUrl(PHOTO_PATH)).rejects.toMatchObject(TRANSIENT_FAILURE);
   });
 
+  it("does not upload the body of Expo's 404 response for a missing file", async () => {
+    fetch.mockResolvedValueOnce(new Response('File not found', {status: 404}));
+    const mediaStore = createMediaStore(createSignedOutClient());
+
+    await expect(mediaStore.upload('file:///missing.jpg', PHOTO_PATH)).rejects.toMatchObject({
+      errorCode: 'media-not-found',
+    });
+  });
+
   it.each([
     {elapsedMs: SLOW_MODE_DELAY_MS - 1, requestCount: 0},
     {elapsedMs: SLOW_MODE_DELAY_MS, requestCount: 1},
