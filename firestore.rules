@@ -1,6 +1,6 @@
 rules_version = '2';
 
-// docs/access.md summarizes these rules. Sizes and enumerations repeat functions/domain/, and test/rules/ compares them.
+// docs/access.md summarizes these rules. Sizes and enumerations repeat functions/domain/; test/rules/ compares them.
 service cloud.firestore {
   match /databases/{database}/documents {
 
@@ -370,7 +370,8 @@ service cloud.firestore {
       match /messages/{messageId} {
         function isChatWritable(labCase) {
           return labCase.status in ['sent', 'accepted', 'delayed']
-            || (labCase.status in ['completed', 'cancelled'] && request.time < labCase.closedAt + duration.value(30, 'd'));
+            || (labCase.status in ['completed', 'cancelled']
+              && request.time < labCase.closedAt + duration.value(30, 'd'));
         }
 
         function isFromCaller(message) {
