@@ -5,7 +5,7 @@ import {REPORT_SECTIONS} from '../../functions/domain/reports';
 import {writeDocument} from './adminDocuments';
 import {TEST_PROJECT} from './emulators';
 
-export async function callAuthEmulator(method, body) {
+async function callAuthEmulator(method, body) {
   const {host, emulators, projectId} = TEST_PROJECT;
   const response = await fetch(
     `http://${host}:${emulators.auth.port}/identitytoolkit.googleapis.com/v1/projects/${projectId}/${method}`,
