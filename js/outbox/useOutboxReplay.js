@@ -1,0 +1,43 @@
+import {useEffect} from 'react';
+import {AppState} from 'react-native';
+import {useIsOnline} from '../services/ConnectivityProvider';
+import {useStrings} from '../strings/LocalizationProvider';
+import {useShowToast} from '../ui/toast/ToastProvider';
+import {expireConfirmedEntries} from './state/confirmedEntries';
+
+function countRecoveredDrafts({queue}) {
+  return queue.notices.filter(notice => notice.state === 'recovered').length;
+}
+
+function useRecoveryToast(store) {
+  const strings = useStrings();
+  const showToast = useShowToast();
+  useEffect(
+    () =>
+      store.subscribe((state, previousState) => {
+        if (countRecoveredDrafts(state) > countRecoveredDrafts(previousState)) {
+          showToast(strings.outbox.recovered);
+        }
+      }),
+    [store, showToast, strings],
+  );
+}
+
+/** Replays the loaded outbox while the device is online and isPaused is false. */
+export function useOutboxReplay(outbox, user, isPaused) {
+  const isOnline = useIsOnline();
+
+  useRecoveryToast(outbox.store);
+  useEffect(() => outbox.start(), [outbox]);
+  useEffect(() => outbox.setConditions({user, isPaused: isPaused || !isOnline}), [outbox, user, isPaused, isOnline]);
+  // Listeners receive nothing while offline.
+  useEffect(() => (isOnline ? expireConfirmedEntries(outbox.store) : undefined), [outbox, isOnline]);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active') {
+        outbox.restartQueues();
+      }
+    });
+    return () => subscription.remove();
+  }, [outbox]);
+}
