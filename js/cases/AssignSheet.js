@@ -1,0 +1,102 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useAccount} from '../account/AccountProvider';
+import {getEmployeesQuery} from '../employees/employeeQueries';
+import {combineQueries} from '../services/queries/combineQueries';
+import {useLiveQuery} from '../services/queries/useLiveQuery';
+import {useStrings} from '../strings/LocalizationProvider';
+import {Button} from '../ui/Button';
+import {EmptyState} from '../ui/EmptyState';
+import {Column} from '../ui/Layout';
+import {QueryState} from '../ui/QueryState';
+import {Sheet} from '../ui/Sheet';
+import {ListSkeleton} from '../ui/Skeleton';
+import {Text} from '../ui/Text';
+import {useAction} from '../ui/useAction';
+import {joinDetails} from '../utilities/joinDetails';
+import {AssigneeOption} from './AssigneeOption';
+import {assignCase} from './caseActions';
+import {useGetLabToday} from './useGetLabToday';
+import {useOpenCases} from './useOpenCases';
+import {formatWorkload} from './workload';
+
+function EmployeeOptions({employees, openCases, assigneeId, pendingAssigneeId, onSelect}) {
+  const strings = useStrings();
+  const getLabToday = useGetLabToday();
+  const sortedEmployees = [...employees].sort((first, second) => first.displayName.localeCompare(second.displayName));
+  const getAssignedCases = employeeId => openCases.filter(labCase => labCase.assigneeId === employeeId);
+  return (
+    <Column role="radiogroup" aria-label={strings.cases.assignee}>
+      {sortedEmployees.map(({id, displayName}) => (
+        <AssigneeOption
+          key={id}
+          name={displayName}
+          workload={formatWorkload(getAssignedCases(id), getLabToday, strings)}
+          isSelected={id === assigneeId}
+          isBusy={id === pendingAssigneeId}
+          onPress={() => onSelect(id)}
+        />
+      ))}
+    </Column>
+  );
+}
+
+export function AssignSheet({labCase, onClose}) {
+  const navigation = useNavigation();
+  const strings = useStrings();
+  const {orgId} = useAccount();
+  const query = combineQueries({employees: useLiveQuery(getEmployeesQuery(orgId)), openCases: useOpenCases()});
+  const assignAction = useAction(assignCase, {onSuccess: () => onClose()});
+  const [requestedAssigneeId, setRequestedAssigneeId] = useState();
+  const pendingAssigneeId = assignAction.isPending ? requestedAssigneeId : undefined;
+
+  function selectAssignee(assigneeId) {
+    if (!assignAction.isPending) {
+      setRequestedAssigneeId(assigneeId);
+      assignAction.run({caseId: labCase.id, assigneeId});
+    }
+  }
+
+  function openEmployees() {
+    onClose();
+    navigation.popTo('Tabs', {screen: 'Employees'});
+  }
+
+  const unassignButton = (
+    <Button
+      label={strings.cases.unassign}
+      icon="account-remove-outline"
+      variant="tonal"
+      isBusy={pendingAssigneeId === null}
+      onPress={() => selectAssignee(null)}
+    />
+  );
+
+  return (
+    <Sheet
+      title={strings.cases.assignTitle(labCase.caseNumber)}
+      onClose={onClose}
+      footer={labCase.assigneeId && unassignButton}>
+      <Text color="onSurfaceVariant">{joinDetails(labCase.patientName, labCase.practiceName)}</Text>
+      <QueryState query={query} skeleton={<ListSkeleton rowCount={2} />}>
+        {({employees, openCases}) =>
+          employees.length > 0 ? (
+            <EmployeeOptions
+              employees={employees}
+              openCases={openCases}
+              assigneeId={labCase.assigneeId}
+              pendingAssigneeId={pendingAssigneeId}
+              onSelect={selectAssignee}
+            />
+          ) : (
+            <EmptyState
+              icon="account-group-outline"
+              {...strings.cases.noEmployees}
+              action={{label: strings.cases.inviteEmployee, onPress: openEmployees}}
+            />
+          )
+        }
+      </QueryState>
+    </Sheet>
+  );
+}

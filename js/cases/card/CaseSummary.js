@@ -1,0 +1,90 @@
+import {StyleSheet} from 'react-native';
+import {useAccount} from '../../account/AccountProvider';
+import {useFormatters, useStrings} from '../../strings/LocalizationProvider';
+import {ArchThumbnail} from '../../teeth/ArchThumbnail';
+import {useToothFormatters} from '../../teeth/useToothFormatters';
+import {RADII} from '../../theme/metrics';
+import {Badge} from '../../ui/Badge';
+import {Column, Row} from '../../ui/Layout';
+import {Pill} from '../../ui/Pill';
+import {Text} from '../../ui/Text';
+import {Touchable} from '../../ui/Touchable';
+import {joinDetails} from '../../utilities/joinDetails';
+import {getDraftState} from '../draftState';
+import {getDueLabel} from '../dueLabel';
+import {getUnreadCount} from '../getUnreadCount';
+import {StatusPill} from '../StatusPill';
+import {describeCase} from './describeCase';
+
+export function CaseSummary({labCase, today, isPatientHidden, ...touchableProps}) {
+  const strings = useStrings();
+  const formatters = useFormatters();
+  const toothFormatters = useToothFormatters();
+  const {role, side} = useAccount();
+  const {title, work, reference, marks} = describeCase(labCase, {
+    role,
+    isPatientHidden,
+    strings,
+    formatters,
+    toothFormatters,
+  });
+  const status = getDraftState(labCase) === 'queued' ? 'queued' : labCase.status;
+  const dueLabel = getDueLabel(labCase, today, strings, formatters);
+  const unreadCount = getUnreadCount(labCase, side);
+  const accessibleName = joinDetails(
+    title,
+    strings.cases.statuses[status],
+    ...marks.map(mark => mark.label),
+    unreadCount > 0 && strings.cases.unreadMessageCount(unreadCount),
+    work,
+    reference,
+    dueLabel?.text,
+  );
+
+  return (
+    <Touchable aria-label={accessibleName} style={styles.summary} {...touchableProps}>
+      <ArchThumbnail teeth={labCase.teeth} />
+      <Column isFlexible>
+        <Row isWrapping style={styles.line}>
+          <Row gap={6} style={styles.lineStart}>
+            <Text variant="subtitle" numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+            <Badge count={unreadCount} />
+          </Row>
+          <StatusPill status={status} />
+        </Row>
+        <Text numberOfLines={2} style={styles.work}>
+          {work}
+        </Text>
+        <Row isWrapping style={styles.line}>
+          <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} style={styles.lineStart}>
+            {reference}
+          </Text>
+          {dueLabel && (
+            <Text variant="captionStrong" color={dueLabel.color}>
+              {dueLabel.text}
+            </Text>
+          )}
+        </Row>
+        {marks.length > 0 && (
+          <Row gap={6} isWrapping style={styles.marks}>
+            {marks.map(mark => (
+              <Pill key={mark.icon} {...mark} />
+            ))}
+          </Row>
+        )}
+      </Column>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {flexDirection: 'row', alignItems: 'flex-start', gap: 12, padding: 12, borderRadius: RADII.card},
+  line: {rowGap: 0},
+  // With large text, the end of a line wraps instead of leaving its start less than this width.
+  lineStart: {flexGrow: 1, flexShrink: 1, flexBasis: 88, minWidth: 0},
+  title: {flexShrink: 1},
+  work: {fontSize: 14},
+  marks: {marginTop: 6},
+});

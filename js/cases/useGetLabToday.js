@@ -1,0 +1,17 @@
+import {useMemo} from 'react';
+import {getLocalDate} from '../../functions/domain/dates';
+import {useAccount} from '../account/AccountProvider';
+import {useClockValue} from '../utilities/useClockValue';
+
+// Every UTC offset is a multiple of 15 minutes, so no time zone changes its date inside this interval.
+const QUARTER_HOUR_MS = 15 * 60 * 1000;
+
+/** Returns getLabToday(labCase): today's date at the case's lab, or at the practice for a draft. */
+export function useGetLabToday() {
+  const {timeZone} = useAccount().organization;
+  const intervalStart = useClockValue(now => now - (now % QUARTER_HOUR_MS));
+  return useMemo(() => {
+    const datesByTimeZone = {};
+    return ({labTimeZone = timeZone}) => (datesByTimeZone[labTimeZone] ??= getLocalDate(intervalStart, labTimeZone));
+  }, [intervalStart, timeZone]);
+}

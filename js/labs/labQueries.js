@@ -1,0 +1,3 @@
+export function getLabLinksQuery(practiceId) {
+  return {collectionPath: 'labLinks', filters: [['practiceId', '==', practiceId]], isPersisted: true};
+}
