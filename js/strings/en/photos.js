@@ -1,1 +1,36 @@
-export const photos = {};
+export const photos = {
+  camera: 'Camera',
+  gallery: 'Gallery',
+  invitation: {
+    title: 'Add photos',
+    message: 'Shade and preparation photos help the lab get it right first time. They are optional.',
+  },
+  dropHint: 'Or drop files here',
+  cameraDenied: {
+    title: 'Camera access is off',
+    message: 'Cuspline uses the camera for shade and preparation photos. They are never saved to your photo library.',
+  },
+  openSettings: 'Open Settings',
+  attached: 'Attached',
+  countOfTotal: (count, total) => `${count} of ${total}`,
+  photo: 'Photo',
+  photoOfTotal: (number, total) => `Photo ${number} of ${total}`,
+  preparing: (number, total) => `Preparing photo ${number} of ${total}`,
+  shadeTip: 'Hold the shade tab edge to edge with the tooth, with its code in the picture.',
+  remove: 'Remove',
+  removePhoto: number => `Remove photo ${number}`,
+  removeTitle: number => `Remove photo ${number}?`,
+  removeMessage: 'It will not go to the lab. A photo taken in Cuspline has no other copy.',
+  previousPhoto: 'Previous photo',
+  nextPhoto: 'Next photo',
+  states: {
+    queued: 'Waiting to upload',
+    uploadFailed: 'Upload failed',
+    awaited: 'On its way',
+    offline: 'Not available offline',
+    notReceived: 'Did not arrive',
+    unconnected: 'Storage not connected',
+    loadFailed: 'Could not load',
+  },
+  notAdded: count => (count === 1 ? '1 photo was not added' : `${count} photos were not added`),
+};

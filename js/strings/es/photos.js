@@ -1,1 +1,36 @@
-export const photos = {};
+export const photos = {
+  camera: 'Cámara',
+  gallery: 'Galería',
+  invitation: {
+    title: 'Añadir fotos',
+    message: 'Las fotos del color y de la preparación ayudan al laboratorio a acertar a la primera. Son opcionales.',
+  },
+  dropHint: 'O suelte archivos aquí',
+  cameraDenied: {
+    title: 'El acceso a la cámara está desactivado',
+    message: 'Cuspline usa la cámara para las fotos del color y de la preparación. Nunca se guardan en su galería.',
+  },
+  openSettings: 'Abrir ajustes',
+  attached: 'Adjuntas',
+  countOfTotal: (count, total) => `${count} de ${total}`,
+  photo: 'Foto',
+  photoOfTotal: (number, total) => `Foto ${number} de ${total}`,
+  preparing: (number, total) => `Preparando la foto ${number} de ${total}`,
+  shadeTip: 'Coloque la muestra de color borde con borde con el diente, con su código en la foto.',
+  remove: 'Quitar',
+  removePhoto: number => `Quitar la foto ${number}`,
+  removeTitle: number => `¿Quitar la foto ${number}?`,
+  removeMessage: 'No se enviará al laboratorio. De una foto hecha en Cuspline no hay otra copia.',
+  previousPhoto: 'Foto anterior',
+  nextPhoto: 'Foto siguiente',
+  states: {
+    queued: 'Pendiente de subir',
+    uploadFailed: 'Error al subir',
+    awaited: 'En camino',
+    offline: 'No disponible sin conexión',
+    notReceived: 'No ha llegado',
+    unconnected: 'Almacenamiento sin conectar',
+    loadFailed: 'No se pudo cargar',
+  },
+  notAdded: count => (count === 1 ? 'No se añadió 1 foto' : `No se añadieron ${count} fotos`),
+};

@@ -1,0 +1,72 @@
+import {useEffect, useRef, useState} from 'react';
+import {useStore} from 'zustand';
+import {MAX_PHOTO_COUNT} from '../../functions/domain/limits';
+import {openCamera, openGallery} from '../../src/components/PhotoPicker';
+import {useOutbox} from '../outbox/OutboxProvider';
+import {AppError} from '../services/AppError';
+import {createImportQueue, selectIsProcessing} from './importQueue';
+import {deleteProcessedPhoto, deleteTemporaryImages, processPhoto} from './processPhoto';
+import {usePhotoPicker} from './usePhotoPicker';
+
+/** Takes, picks or receives photos, and passes the temporary files of each to onProcessed, which then owns them. */
+export function useTemporaryPhotoImport(callbacks) {
+  const [queue] = useState(createImportQueue);
+  const isProcessing = useStore(queue, selectIsProcessing);
+  const {runPicker, isCameraDenied} = usePhotoPicker(importPhotos);
+  // An import outlives the render that started it.
+  const callbacksRef = useRef(callbacks);
+
+  useEffect(() => {
+    callbacksRef.current = callbacks;
+  });
+
+  function requireRemainingCount() {
+    const photoCount = callbacksRef.current.getPhotoCount();
+    if (photoCount >= MAX_PHOTO_COUNT) {
+      throw new AppError(`too-many-attachments:${MAX_PHOTO_COUNT}`, `photoCount ${photoCount} is at the limit`);
+    }
+    return MAX_PHOTO_COUNT - photoCount;
+  }
+
+  async function importPhoto(sourceUri) {
+    try {
+      requireRemainingCount();
+      const processedPhoto = await processPhoto(sourceUri);
+      await callbacksRef.current.onProcessed(processedPhoto);
+    } finally {
+      await deleteTemporaryImages([sourceUri]);
+    }
+  }
+
+  function importPhotos(sourceUris) {
+    sourceUris.forEach(sourceUri => queue.getState().enqueue(() => importPhoto(sourceUri)));
+  }
+
+  function openWithinLimit(openPicker) {
+    return runPicker(() => openPicker(requireRemainingCount()));
+  }
+
+  return {
+    queue,
+    isProcessing,
+    isCameraDenied,
+    importPhotos,
+    takePhoto: () => openWithinLimit(openCamera),
+    pickPhotos: () => openWithinLimit(openGallery),
+  };
+}
+
+/** Imports the photos of a prescription. onPhotoAdded receives each draft photo once it is stored on the device. */
+export function usePhotoImport({caseId, getPhotoCount, onPhotoAdded}) {
+  const {addPhoto} = useOutbox();
+
+  async function storePhoto(processedPhoto) {
+    try {
+      await onPhotoAdded(await addPhoto(caseId, processedPhoto));
+    } finally {
+      await deleteProcessedPhoto(processedPhoto);
+    }
+  }
+
+  return useTemporaryPhotoImport({getPhotoCount, onProcessed: storePhoto});
+}

@@ -1,0 +1,4 @@
+/** A phone app receives no dropped files. */
+export function usePhotoDropZone() {
+  return {canDrop: false, isDragging: false};
+}
