@@ -33,6 +33,14 @@ async function readCommittedResponse(transaction, {caseId, requestId}) {
   return {caseNumber: casePrice.caseNumber, totalPrice: casePrice.totalPrice};
 }
 
+/** An upload may finish, on any device, after the sender's form read the photo's uploadState. */
+function mergeUploadStates(prescription, storedDraft) {
+  const isUploaded = ({storagePath}) =>
+    storedDraft?.draftPhotos?.some(stored => stored.storagePath === storagePath && stored.uploadState === 'uploaded');
+  const photos = prescription.photos.map(photo => (isUploaded(photo) ? {...photo, uploadState: 'uploaded'} : photo));
+  return {...prescription, photos};
+}
+
 async function allocateCaseNumber(transaction, labId) {
   const counterPath = `caseCounters/${labId}`;
   const counter = await readDocument(counterPath, transaction);
@@ -86,7 +94,14 @@ async function submitPrescription(transaction, request, dentist) {
   }
   const sentAt = new Date();
   const createdAt = new Date(storedCase?.createdAt ?? sentAt);
-  const submission = {...references, caseId, prescription, dentist, createdAt, sentAt};
+  const submission = {
+    ...references,
+    caseId,
+    prescription: mergeUploadStates(prescription, storedCase),
+    dentist,
+    createdAt,
+    sentAt,
+  };
   assertSendable(submission);
 
   // Every send to a lab locks its counter, so this is the last read before the commit.
