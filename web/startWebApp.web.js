@@ -4,6 +4,7 @@ import iconFontUrl from '@react-native-vector-icons/material-design-icons/fonts/
 import {AppRegistry} from 'react-native';
 import appConfig from '../app.json';
 import {registerApp} from '../js/App';
+import {enableSpaceKeyActivation} from './spaceKeyActivation';
 
 // The browser downloads the extended file only when a text has a character in this range.
 const LATIN_EXTENDED_RANGE = 'U+0100-02FF, U+1E00-1EFF, U+20A0-20C0';
@@ -18,6 +19,7 @@ export function startWebApp(services) {
   registerFont('Inter', latinFontUrl, textFont);
   registerFont('MaterialDesignIcons', iconFontUrl, {display: 'block'});
 
+  enableSpaceKeyActivation();
   registerApp(services);
   AppRegistry.runApplication(appConfig.name, {rootTag: document.getElementById('root')});
 }
