@@ -1,0 +1,35 @@
+import {setDeviceSettings} from '../../../test/nativeModules/localize';
+import {createLocalization} from '../localization';
+
+describe('createLocalization', () => {
+  it.each([
+    ['fr', null, 'Retour'],
+    ['de', null, 'Back'],
+    ['fr', 'es', 'Atrás'],
+  ])('on a device in %s with preference %s, says %s', (languageCode, preferredLanguage, expectedText) => {
+    setDeviceSettings({languageCode});
+
+    const {strings} = createLocalization(preferredLanguage);
+
+    expect(strings.common.back).toBe(expectedText);
+  });
+
+  it.each([
+    ['en', 'GB', '18 January 2021'],
+    ['en', 'US', 'January 18, 2021'],
+    ['fr', 'FR', '18 janvier 2021'],
+    ['es', 'MX', '18 de enero de 2021'],
+  ])('formats a calendar date for %s-%s as %s', (languageCode, countryCode, expectedText) => {
+    setDeviceSettings({languageCode, countryCode});
+
+    const {formatters} = createLocalization(null);
+
+    expect(formatters.formatLongDate('2021-01-18')).toBe(expectedText);
+  });
+
+  it('adds the year to a short date of another year', () => {
+    const {formatters} = createLocalization('en');
+
+    expect(formatters.formatShortDate('2021-01-18')).toBe('Jan 18, 2021');
+  });
+});
