@@ -5,10 +5,11 @@ import {Column} from '../Layout';
 import {FieldError} from './FieldError';
 import {PickerBox} from './PickerBox';
 
-/** A react-hook-form field that holds a YYYY-MM-DD date, chosen in the platform's picker. */
-export function DateField({control, name, label, minimumDate, onChange}) {
+/** A react-hook-form field for a YYYY-MM-DD date from the platform's picker. It shows fallbackDate while it is null. */
+export function DateField({control, name, label, minimumDate, fallbackDate, onChange}) {
   const {formatDate, locale} = useFormatters();
   const {field, fieldState, formState} = useController({control, name});
+  const shownDate = field.value ?? fallbackDate;
 
   function handleChange(date) {
     field.onChange(date);
@@ -17,13 +18,8 @@ export function DateField({control, name, label, minimumDate, onChange}) {
 
   return (
     <Column gap={4}>
-      <DatePicker value={field.value} minimumDate={minimumDate} label={label} locale={locale} onChange={handleChange}>
-        <PickerBox
-          label={label}
-          value={formatDate(field.value)}
-          icon="calendar-outline"
-          isInvalid={fieldState.invalid}
-        />
+      <DatePicker value={shownDate} minimumDate={minimumDate} label={label} locale={locale} onChange={handleChange}>
+        <PickerBox label={label} value={formatDate(shownDate)} icon="calendar-outline" isInvalid={fieldState.invalid} />
       </DatePicker>
       <FieldError validationCode={fieldState.error?.message} submitCount={formState.submitCount} />
     </Column>
