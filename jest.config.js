@@ -6,7 +6,10 @@ const createPhoneProject = platform => ({
   haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
   roots: ['<rootDir>/js', '<rootDir>/src', '<rootDir>/test/acceptance'],
   testMatch: TEST_MATCH,
-  transform: {'\\.ttf$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer')},
+  transform: {
+    '\\.mjs$': 'babel-jest',
+    '\\.ttf$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer'),
+  },
   resolver: '<rootDir>/test/support/jestResolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/nativeModuleMocks.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setupEmulators.js', '<rootDir>/test/support/setupScreens.js'],
