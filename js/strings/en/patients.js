@@ -1,1 +1,50 @@
-export const patients = {};
+export const patients = {
+  title: 'Patients',
+  history: 'Patient history',
+  placeholder: {
+    title: 'No patient selected',
+    message: 'Choose a patient to see all their lab work.',
+  },
+  empty: {
+    title: 'No patients yet',
+    message: 'Add a patient to keep all their lab work in one place.',
+  },
+  searchLabel: 'Name or reference',
+  recent: 'Recent patients',
+  matches: 'Matching patients',
+  noResults: {
+    offline: {
+      title: 'No match on this device',
+      message: 'Offline, only your recent patients can be searched.',
+    },
+    incomplete: {
+      title: 'No match among recent patients',
+      message: 'A patient you saw longer ago may still match.',
+    },
+    searchMore: 'Search more patients',
+  },
+  born: year => `Born ${year}`,
+  queued: 'Waiting to be saved',
+  notSaved: 'Not saved',
+  newPatient: 'New patient',
+  editPatient: 'Edit patient',
+  savePatient: 'Save patient',
+  fullName: 'Full name',
+  birthYear: 'Birth year',
+  birthYearHint: 'Optional. It tells namesakes apart.',
+  reference: 'Reference',
+  referenceHint: 'Optional. The number in your own records.',
+  likelyDuplicate: 'You may already have this patient',
+  selectDuplicate: 'Select',
+  deletePatient: 'Delete patient',
+  deleteTitle: name => `Delete ${name}?`,
+  softDeleteMessage: 'The patient will be hidden from your lists. Their cases and history are kept.',
+  hardDeleteMessage: 'This patient has no cases and will be deleted for good.',
+  deleted: 'This patient was deleted. Their cases are kept.',
+  cases: 'Lab work',
+  noCases: {
+    title: 'No lab work yet',
+    message: 'Every prescription for this patient will be listed here.',
+  },
+  offlineHistory: 'Completed and cancelled cases will appear when you are back online.',
+};

@@ -1,1 +1,50 @@
-export const patients = {};
+export const patients = {
+  title: 'Pacientes',
+  history: 'Historial del paciente',
+  placeholder: {
+    title: 'Ningún paciente seleccionado',
+    message: 'Elija un paciente para ver todos sus trabajos de laboratorio.',
+  },
+  empty: {
+    title: 'Aún no hay pacientes',
+    message: 'Añada un paciente para reunir todos sus trabajos de laboratorio.',
+  },
+  searchLabel: 'Nombre o referencia',
+  recent: 'Pacientes recientes',
+  matches: 'Pacientes encontrados',
+  noResults: {
+    offline: {
+      title: 'Sin resultados en este dispositivo',
+      message: 'Sin conexión, solo se busca entre sus pacientes recientes.',
+    },
+    incomplete: {
+      title: 'Sin resultados entre los pacientes recientes',
+      message: 'Puede que coincida un paciente más antiguo.',
+    },
+    searchMore: 'Buscar más pacientes',
+  },
+  born: year => `Nació en ${year}`,
+  queued: 'Pendiente de guardar',
+  notSaved: 'Sin guardar',
+  newPatient: 'Nuevo paciente',
+  editPatient: 'Editar paciente',
+  savePatient: 'Guardar paciente',
+  fullName: 'Nombre completo',
+  birthYear: 'Año de nacimiento',
+  birthYearHint: 'Opcional. Distingue a quienes se llaman igual.',
+  reference: 'Referencia',
+  referenceHint: 'Opcional. Su número de historia clínica.',
+  likelyDuplicate: 'Puede que este paciente ya exista',
+  selectDuplicate: 'Elegir',
+  deletePatient: 'Eliminar paciente',
+  deleteTitle: name => `¿Eliminar a ${name}?`,
+  softDeleteMessage: 'El paciente dejará de aparecer en sus listas. Sus casos y su historial se conservan.',
+  hardDeleteMessage: 'Este paciente no tiene casos y se eliminará para siempre.',
+  deleted: 'Este paciente se eliminó. Sus casos se conservan.',
+  cases: 'Trabajos de laboratorio',
+  noCases: {
+    title: 'Aún no hay trabajos',
+    message: 'Todas las prescripciones de este paciente aparecerán aquí.',
+  },
+  offlineHistory: 'Los casos completados y cancelados aparecerán cuando vuelva la conexión.',
+};

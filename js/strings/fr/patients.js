@@ -1,1 +1,50 @@
-export const patients = {};
+export const patients = {
+  title: 'Patients',
+  history: 'Historique du patient',
+  placeholder: {
+    title: 'Aucun patient sélectionné',
+    message: 'Choisissez un patient pour voir tous ses travaux de laboratoire.',
+  },
+  empty: {
+    title: 'Aucun patient pour l’instant',
+    message: 'Ajoutez un patient pour réunir tous ses travaux de laboratoire.',
+  },
+  searchLabel: 'Nom ou référence',
+  recent: 'Patients récents',
+  matches: 'Patients trouvés',
+  noResults: {
+    offline: {
+      title: 'Aucun résultat sur cet appareil',
+      message: 'Hors ligne, la recherche se limite à vos patients récents.',
+    },
+    incomplete: {
+      title: 'Aucun résultat parmi les patients récents',
+      message: 'Un patient plus ancien peut encore correspondre.',
+    },
+    searchMore: 'Chercher plus loin',
+  },
+  born: year => `Né(e) en ${year}`,
+  queued: 'En attente d’enregistrement',
+  notSaved: 'Non enregistré',
+  newPatient: 'Nouveau patient',
+  editPatient: 'Modifier le patient',
+  savePatient: 'Enregistrer le patient',
+  fullName: 'Nom complet',
+  birthYear: 'Année de naissance',
+  birthYearHint: 'Facultative. Elle distingue les homonymes.',
+  reference: 'Référence',
+  referenceHint: 'Facultative. Votre numéro de dossier.',
+  likelyDuplicate: 'Ce patient existe peut-être déjà',
+  selectDuplicate: 'Choisir',
+  deletePatient: 'Supprimer le patient',
+  deleteTitle: name => `Supprimer ${name}\u00a0?`,
+  softDeleteMessage: 'Le patient n’apparaîtra plus dans vos listes. Ses cas et son historique sont conservés.',
+  hardDeleteMessage: 'Ce patient n’a aucun cas et sera supprimé définitivement.',
+  deleted: 'Ce patient a été supprimé. Ses cas sont conservés.',
+  cases: 'Travaux de laboratoire',
+  noCases: {
+    title: 'Aucun travail pour l’instant',
+    message: 'Toutes les prescriptions de ce patient apparaîtront ici.',
+  },
+  offlineHistory: 'Les cas terminés et annulés apparaîtront au retour de la connexion.',
+};

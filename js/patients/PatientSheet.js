@@ -1,0 +1,76 @@
+import {useState} from 'react';
+import {useAccount} from '../account/AccountProvider';
+import {useOutbox} from '../outbox/OutboxProvider';
+import {useStrings} from '../strings/LocalizationProvider';
+import {Button} from '../ui/Button';
+import {FormSheet} from '../ui/forms/FormSheet';
+import {TextField} from '../ui/forms/TextField';
+import {useSchemaForm} from '../ui/forms/useSchemaForm';
+import {useAction} from '../ui/useAction';
+import {generateId} from '../utilities/generateId';
+import {DuplicateWarning} from './DuplicateWarning';
+import {buildPatientSchema} from './patientSchema';
+
+/** Edits patient, or adds one named initialName when patient is undefined. */
+export function PatientSheet({patient, initialName = '', onSaved, onSelectDuplicate, onClose}) {
+  const strings = useStrings();
+  const outbox = useOutbox();
+  const {isReadOnly} = useAccount();
+  const [id] = useState(() => patient?.id ?? generateId());
+  const {control, formState, createSubmitHandler, getNextFieldProps} = useSchemaForm(
+    buildPatientSchema(new Date().getFullYear()),
+    {
+      fullName: patient?.fullName ?? initialName,
+      birthYear: String(patient?.birthYear ?? ''),
+      reference: patient?.reference ?? '',
+    },
+  );
+  const saveAction = useAction((services, savedPatient) => outbox.savePatient(savedPatient), {
+    requiresNetwork: false,
+    onSuccess: (result, savedPatient) => onSaved(savedPatient),
+  });
+  const submitForm = createSubmitHandler(fields => saveAction.run({...patient, ...fields, id}));
+  const fieldProps = {control, autoComplete: 'off', autoCorrect: false, disabled: isReadOnly};
+
+  return (
+    <FormSheet
+      title={patient ? strings.patients.editPatient : strings.patients.newPatient}
+      isDirty={formState.isDirty}
+      onClose={onClose}
+      footer={
+        <Button
+          label={strings.patients.savePatient}
+          isBusy={saveAction.isPending}
+          disabled={isReadOnly}
+          onPress={submitForm}
+        />
+      }>
+      <TextField
+        {...fieldProps}
+        name="fullName"
+        label={strings.patients.fullName}
+        autoCapitalize="words"
+        autoFocus={!patient}
+        {...getNextFieldProps('birthYear')}
+      />
+      <TextField
+        {...fieldProps}
+        name="birthYear"
+        label={strings.patients.birthYear}
+        hint={strings.patients.birthYearHint}
+        inputMode="numeric"
+        {...getNextFieldProps('reference')}
+      />
+      <TextField
+        {...fieldProps}
+        name="reference"
+        label={strings.patients.reference}
+        hint={strings.patients.referenceHint}
+        autoCapitalize="characters"
+        enterKeyHint="done"
+        onSubmitEditing={submitForm}
+      />
+      <DuplicateWarning control={control} patientId={id} onSelectDuplicate={onSelectDuplicate} />
+    </FormSheet>
+  );
+}
