@@ -22,7 +22,7 @@ export function LineRow({line, currency, action}) {
   const summaryParts = [
     formatTeeth(teeth),
     ponticTeeth.length > 0 && strings.pontics(ponticTeeth.length, formatToothNumbers(ponticTeeth)),
-    isPriced && `${quantity}\u00a0×\u00a0${formatPrice(line.unitPriceSnapshot, currency)}`,
+    isPriced && `${quantity}\u00a0× ${formatPrice(line.unitPriceSnapshot, currency)}`,
     !isPriced && quantity > 1 && strings.quantity(quantity),
   ];
   return (
@@ -30,8 +30,8 @@ export function LineRow({line, currency, action}) {
       <Row gap={10} style={styles.topAligned}>
         <ArchThumbnail teeth={teeth} />
         <Column isFlexible>
-          <Row isSpread style={styles.topAligned}>
-            <Text variant="subtitle" style={styles.description}>
+          <Row isSpread isWrapping gap={0} style={styles.heading}>
+            <Text variant="subtitle" style={styles.itemName}>
               {line.itemName}
             </Text>
             {isPriced && (
@@ -40,19 +40,19 @@ export function LineRow({line, currency, action}) {
               </Text>
             )}
           </Row>
-          <Row isSpread style={styles.topAligned}>
-            <Column isFlexible>
-              <Text variant="caption">{summaryParts.filter(Boolean).join(' · ')}</Text>
-              <Text variant="caption" color="onSurfaceVariant">
-                {formatTeethInWords(teeth)}
-              </Text>
-            </Column>
+          <Row gap={4}>
+            <Text variant="caption" style={styles.summary}>
+              {summaryParts.filter(Boolean).join(' · ')}
+            </Text>
             {Boolean(line.shade) && (
               <Row style={styles.shade}>
                 <ShadeChip shade={line.shade} />
               </Row>
             )}
           </Row>
+          <Text variant="caption" color="onSurfaceVariant">
+            {formatTeethInWords(teeth)}
+          </Text>
         </Column>
       </Row>
       <LineDetails line={line} />
@@ -63,6 +63,9 @@ export function LineRow({line, currency, action}) {
 
 const styles = StyleSheet.create({
   topAligned: {alignItems: 'flex-start'},
-  description: {flex: 1},
-  shade: {maxWidth: '45%', marginTop: 2},
+  heading: {alignItems: 'flex-start', columnGap: 8},
+  // A long amount wraps below the name when less than flexBasis would remain.
+  itemName: {flexGrow: 1, flexShrink: 1, flexBasis: 104, minWidth: 0},
+  summary: {flex: 1, minWidth: 0},
+  shade: {maxWidth: '48%'},
 });

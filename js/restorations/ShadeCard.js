@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {useController} from 'react-hook-form';
+import {useController, useWatch} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 import {TOOTH_SHADE_FIELDS} from '../../functions/domain/designDetails';
 import {STUMP_GUIDE_NAMES, TOOTH_GUIDE_NAMES} from '../clinicalOptions/shadeGuides';
@@ -19,15 +19,17 @@ const CLEARED_ZONES = Object.fromEntries(TOOTH_SHADE_FIELDS.map(zone => [zone, '
 export function ShadeCard({control, prefix = '', restorationType}) {
   const strings = useStrings().restorations;
   const body = useController({control, name: `${prefix}shade`});
-  const {field: details} = useController({control, name: `${prefix}details`});
+  const {field: detailsField} = useController({control, name: `${prefix}details`});
+  // detailsField.value does not follow changes to nested fields.
+  const details = useWatch({control, name: detailsField.name});
   const [chosenZone, setChosenZone] = useState(null);
-  const isMapShown = canHaveZones(restorationType) && (chosenZone !== null || hasZoneShades(details.value));
+  const isMapShown = canHaveZones(restorationType) && (chosenZone !== null || hasZoneShades(details));
   const zone = isMapShown && chosenZone ? chosenZone : BODY_ZONE;
   const isBodyZone = zone === BODY_ZONE;
-  const fieldName = isBodyZone ? body.field.name : `${details.name}.${zone}`;
+  const fieldName = isBodyZone ? body.field.name : `${detailsField.name}.${zone}`;
 
   function removeZones() {
-    details.onChange({...details.value, ...CLEARED_ZONES});
+    detailsField.onChange({...details, ...CLEARED_ZONES});
     setChosenZone(null);
   }
 
@@ -47,11 +49,7 @@ export function ShadeCard({control, prefix = '', restorationType}) {
         )}
       </Row>
       {isMapShown && (
-        <ShadeZonePicker
-          shades={{...details.value, shade: body.field.value}}
-          activeZone={zone}
-          onChange={setChosenZone}
-        />
+        <ShadeZonePicker shades={{...details, shade: body.field.value}} activeZone={zone} onChange={setChosenZone} />
       )}
       {!isBodyZone && (
         <FieldError validationCode={body.fieldState.error?.message} submitCount={body.formState.submitCount} />

@@ -31,5 +31,5 @@ const useStyles = createUseStyles(({colors}) => ({
     backgroundColor: colors.background,
   },
   swatch: {width: 12, height: 12, borderRadius: RADII.full, borderWidth: 1, borderColor: SWATCH_COLORS.outline},
-  code: {flexShrink: 1},
+  code: {flexShrink: 1, minWidth: 0},
 }));

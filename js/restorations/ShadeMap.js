@@ -15,13 +15,7 @@ function ZoneRow({zone, shade, variant, color}) {
       <Text variant={variant} color={color}>
         {strings.zones[zone]}
       </Text>
-      {shade ? (
-        <ShadeChip shade={shade} />
-      ) : (
-        <Text variant="caption" color="onSurfaceVariant">
-          {strings.notSet}
-        </Text>
-      )}
+      {shade ? <ShadeChip shade={shade} /> : <Text color="onSurfaceVariant">—</Text>}
     </Row>
   );
 }

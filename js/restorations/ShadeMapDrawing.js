@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import Svg, {Path} from 'react-native-svg';
 import {getShadeColor, SWATCH_COLORS} from '../theme/shadeColors';
-import {SHADE_ZONES} from './shadeZones';
+import {BODY_ZONE, SHADE_ZONES} from './shadeZones';
 
 const WIDTH = 104;
 const HEIGHT = 194;
@@ -12,9 +12,9 @@ const ZONE_PATHS = {
   cervicalShade: 'M13 50C20 22 33 2 52 2C71 2 84 22 91 50Q52 38 13 50Z',
   shade: 'M13 50Q52 38 91 50C95 65 97 82 98 99Q52 91 6 99C7 82 9 65 13 50Z',
   incisalShade: 'M6 99Q52 91 98 99C99 108 99 117 98 125Q96 139 82 140Q48 142 17 140Q6 139 6 128Q5 113 6 99Z',
-  stumpShade: 'M27 160Q52 146 77 160L76 165Q69 165 68 170L65 186Q64 192 58 192H46Q40 192 39 186L36 170Q35 165 28 165Z',
+  stumpShade: 'M30 164Q34 149 52 149Q70 149 74 164H69L65 186Q64 192 58 192H46Q40 192 39 186L35 164Z',
 };
-const HIGHLIGHT_PATH = 'M30 36Q19 72 20 120';
+const HIGHLIGHT_PATH = 'M25 57Q21 71 20 86';
 
 /** Draws shades, by zone, on a tooth. activeZone is outlined. */
 export function ShadeMapDrawing({shades, activeZone, height}) {
@@ -36,7 +36,9 @@ export function ShadeMapDrawing({shades, activeZone, height}) {
             strokeLinejoin="round"
           />
         ))}
-        <Path d={HIGHLIGHT_PATH} fill="none" stroke={SWATCH_COLORS.highlight} strokeWidth={4} strokeLinecap="round" />
+        {getShadeColor(shades[BODY_ZONE]) && (
+          <Path d={HIGHLIGHT_PATH} fill="none" stroke={SWATCH_COLORS.highlight} strokeWidth={4} strokeLinecap="round" />
+        )}
         {activeZone && (
           <Path
             d={ZONE_PATHS[activeZone]}

@@ -3,7 +3,7 @@ import {useTheme} from 'react-native-paper';
 import Svg, {G, Path} from 'react-native-svg';
 import {getChartTeeth, TOOTH_GEOMETRY} from './chart/chartGeometry';
 
-const VIEW_BOX = {left: 28, top: -22, width: 150, height: 350};
+const VIEW_BOX = {left: 40, top: -28, width: 131, height: 310};
 const GEOMETRIES = getChartTeeth(false).map(toothNumber => TOOTH_GEOMETRY[toothNumber]);
 const OUTLINES_PATH = GEOMETRIES.map(({outlinePath}) => outlinePath).join('');
 const FISSURES_PATH = GEOMETRIES.map(({fissurePath}) => fissurePath).join('');

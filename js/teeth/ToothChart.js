@@ -29,7 +29,6 @@ export function ToothChart({lines, onPressTooth, anchorTooth, hasPrimaryTeeth}) 
 }
 
 const styles = StyleSheet.create({
-  // Yoga applies aspectRatio before maxWidth, so they are on separate views.
   container: {width: '100%', maxWidth: 440, alignSelf: 'center'},
   chart: {width: '100%', aspectRatio: CHART_WIDTH / CHART_HEIGHT},
 });

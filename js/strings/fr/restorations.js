@@ -19,7 +19,7 @@ export const restorations = {
   zones: {
     cervicalShade: 'Collet',
     shade: 'Corps',
-    incisalShade: 'Bord incisif',
+    incisalShade: 'Incisif',
     stumpShade: 'Moignon',
   },
   designDetails: 'Détails de conception',

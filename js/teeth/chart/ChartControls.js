@@ -40,6 +40,7 @@ export function ChartControls({lines, anchorTooth, hasPrimaryTeeth, onPressTooth
     // A key press on the surface has no location, and so no tooth.
     if (touchedToothRef.current) {
       pressTooth(touchedToothRef.current);
+      touchedToothRef.current = null;
     }
   }
 

@@ -17,7 +17,9 @@ export const CHART_CENTER = {x: CHART_WIDTH / 2, y: CHART_HEIGHT / 2};
 
 const ARCH_OFFSET = 10;
 const TOOTH_GAP = 1;
-const LABEL_OFFSET = {x: 16, y: 12};
+const PERMANENT_LABEL_OFFSET = {x: 17, y: 13};
+// A primary tooth's number lies between two rows of teeth, and must be nearer to its own.
+const PRIMARY_LABEL_OFFSET = {x: 13.5, y: 11};
 const LABEL_RADIUS = 10;
 
 // widths are relative and scaled to fill the curve; depths are in chart units. Both start at the midline.
@@ -59,6 +61,7 @@ function buildToothGeometry(toothNumber) {
   const normal = {x: tangent.y, y: -tangent.x};
   const arch = getToothArch(toothNumber);
   const shape = CROWN_SHAPES[arch][getToothType(toothNumber)];
+  const labelOffset = isPrimaryTooth(toothNumber) ? PRIMARY_LABEL_OFFSET : PERMANENT_LABEL_OFFSET;
   // The patient's right is on the viewer's left.
   const signX = getToothQuadrant(toothNumber).endsWith('Right') ? -1 : 1;
   const signY = arch === 'upper' ? 1 : -1;
@@ -80,7 +83,7 @@ function buildToothGeometry(toothNumber) {
   return {
     center: getChartPoint(0, 0),
     radius: width / 2,
-    labelCenter: getChartPoint(normal.x * (depth / 2 + LABEL_OFFSET.x), normal.y * (depth / 2 + LABEL_OFFSET.y)),
+    labelCenter: getChartPoint(normal.x * (depth / 2 + labelOffset.x), normal.y * (depth / 2 + labelOffset.y)),
     outlinePath: buildClosedPath(transformPoints(shape.outline)),
     fissurePath: shape.fissures.map(fissure => buildOpenPath(transformPoints(fissure))).join(''),
   };

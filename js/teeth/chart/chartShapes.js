@@ -34,7 +34,7 @@ function buildAxisShapes(hasPrimaryTeeth, strings, colors) {
 
 function buildBridgeBand({teeth}, colors) {
   const centers = sortTeeth(teeth).map(toothNumber => TOOTH_GEOMETRY[toothNumber].center);
-  return buildPath(buildOpenPath(centers), {stroke: colors.band, strokeWidth: isPrimaryTooth(teeth[0]) ? 33 : 43});
+  return buildPath(buildOpenPath(centers), {stroke: colors.band, strokeWidth: isPrimaryTooth(teeth[0]) ? 35 : 47});
 }
 
 /** Builds what lies behind the teeth: the axes, their labels and a band under each bridge. */
@@ -65,7 +65,7 @@ export function buildToothShapes({toothNumber, state, notation, colors}) {
     buildPath(fissurePath, {stroke: fissure, strokeWidth: 1.2}),
     buildLabel(formatTooth(toothNumber, notation), labelCenter, {
       fill: isMarked ? colors.selectedOutline : colors.label,
-      fontSize: notation === 'palmer' ? 10.5 : 12.5,
+      fontSize: notation === 'palmer' || isPrimaryTooth(toothNumber) ? 11 : 12.5,
       fontWeight: isMarked ? '700' : '500',
     }),
   ];
