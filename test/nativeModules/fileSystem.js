@@ -73,3 +73,19 @@ export async function moveFile(sourcePath, destinationPath) {
   await copyFile(sourcePath, destinationPath);
   await unlink(sourcePath);
 }
+
+// The real module is CommonJS, so both named and default imports work.
+export default {
+  CachesDirectoryPath,
+  DocumentDirectoryPath,
+  copyFile,
+  exists,
+  getFSInfo,
+  mkdir,
+  moveFile,
+  readdir,
+  readFile,
+  stat,
+  unlink,
+  writeFile,
+};
