@@ -2,10 +2,11 @@ import {memo} from 'react';
 import {useStrings} from '../strings/LocalizationProvider';
 import {Avatar} from '../ui/Avatar';
 import {ListRow} from '../ui/lists/ListRow';
+import {arePropsDeepEqual} from '../utilities/arePropsDeepEqual';
 import {formatPatientDetails} from './formatPatientDetails';
 import {PatientSyncMark} from './PatientSyncMark';
 
-function UnmemoizedPatientRow({patient, onPress, ...rowProps}) {
+function PatientRowContent({patient, onPress, ...rowProps}) {
   const strings = useStrings();
   return (
     <ListRow
@@ -19,4 +20,4 @@ function UnmemoizedPatientRow({patient, onPress, ...rowProps}) {
   );
 }
 
-export const PatientRow = memo(UnmemoizedPatientRow);
+export const PatientRow = memo(PatientRowContent, arePropsDeepEqual);

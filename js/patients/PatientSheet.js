@@ -1,20 +1,18 @@
 import {useState} from 'react';
 import {useAccount} from '../account/AccountProvider';
-import {useOutbox} from '../outbox/OutboxProvider';
 import {useStrings} from '../strings/LocalizationProvider';
 import {Button} from '../ui/Button';
 import {FormSheet} from '../ui/forms/FormSheet';
 import {TextField} from '../ui/forms/TextField';
 import {useSchemaForm} from '../ui/forms/useSchemaForm';
-import {useAction} from '../ui/useAction';
 import {generateId} from '../utilities/generateId';
 import {DuplicateWarning} from './DuplicateWarning';
 import {buildPatientSchema} from './patientSchema';
+import {useSavePatient} from './useSavePatient';
 
 /** Edits patient, or adds one named initialName when patient is undefined. */
 export function PatientSheet({patient, initialName = '', onSaved, onSelectDuplicate, onClose}) {
   const strings = useStrings();
-  const outbox = useOutbox();
   const {isReadOnly} = useAccount();
   const [id] = useState(() => patient?.id ?? generateId());
   const {control, formState, createSubmitHandler, getNextFieldProps} = useSchemaForm(
@@ -25,10 +23,7 @@ export function PatientSheet({patient, initialName = '', onSaved, onSelectDuplic
       reference: patient?.reference ?? '',
     },
   );
-  const saveAction = useAction((services, savedPatient) => outbox.savePatient(savedPatient), {
-    requiresNetwork: false,
-    onSuccess: (result, savedPatient) => onSaved(savedPatient),
-  });
+  const saveAction = useSavePatient(onSaved);
   const submitForm = createSubmitHandler(fields => saveAction.run({...patient, ...fields, id}));
   const fieldProps = {control, autoComplete: 'off', autoCorrect: false, disabled: isReadOnly};
 

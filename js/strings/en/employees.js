@@ -12,7 +12,7 @@ export const employees = {
   team: 'Your team',
   invite: 'Invite employee',
   inviteCodes: 'Unused invite codes',
-  inviteCode: 'Invite code',
+  newInviteCode: 'New invite code',
   expires: time => `Expires: ${time}`,
   inviteInstructions: joinLabel => `It works once, for one person. They choose “${joinLabel}” on the sign-in screen.`,
   invitation: ({labName, joinLabel, code, date}) =>

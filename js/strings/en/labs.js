@@ -16,6 +16,7 @@ export const labs = {
   },
   connectCode: 'Connect code',
   connectCodeHint: 'Ask your lab for it. It is at the top of their catalogue.',
+  connected: 'Lab connected.',
   connect: 'Connect',
   address: 'Address',
   phone: 'Phone',

@@ -12,7 +12,7 @@ export const employees = {
   team: 'Su equipo',
   invite: 'Invitar a un empleado',
   inviteCodes: 'Códigos de invitación sin usar',
-  inviteCode: 'Código de invitación',
+  newInviteCode: 'Nuevo código de invitación',
   expires: time => `Caduca: ${time}`,
   inviteInstructions: joinLabel =>
     `Sirve una vez, para una persona. Debe elegir «${joinLabel}» en la pantalla de inicio de sesión.`,

@@ -16,6 +16,7 @@ export const labs = {
   },
   connectCode: 'Código de conexión',
   connectCodeHint: 'Pídalo a su laboratorio. Está al principio de su catálogo.',
+  connected: 'Laboratorio conectado.',
   connect: 'Conectar',
   address: 'Dirección',
   phone: 'Teléfono',

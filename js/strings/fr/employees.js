@@ -12,7 +12,7 @@ export const employees = {
   team: 'Votre équipe',
   invite: 'Inviter un employé',
   inviteCodes: 'Codes d’invitation non utilisés',
-  inviteCode: 'Code d’invitation',
+  newInviteCode: 'Nouveau code d’invitation',
   expires: time => `Expiration\u00a0: ${time}`,
   inviteInstructions: joinLabel =>
     `Il sert une fois, pour une personne. Elle choisit «\u00a0${joinLabel}\u00a0» sur l’écran de connexion.`,

@@ -16,6 +16,7 @@ export const labs = {
   },
   connectCode: 'Code de connexion',
   connectCodeHint: 'Demandez-le à votre laboratoire. Il figure en haut de son catalogue.',
+  connected: 'Laboratoire connecté.',
   connect: 'Connecter',
   address: 'Adresse',
   phone: 'Téléphone',

@@ -35,7 +35,6 @@ export const patients = {
   reference: 'Référence',
   referenceHint: 'Facultative. Votre numéro de dossier.',
   likelyDuplicate: 'Ce patient existe peut-être déjà',
-  selectDuplicate: 'Choisir',
   deletePatient: 'Supprimer le patient',
   deleteTitle: name => `Supprimer ${name}\u00a0?`,
   softDeleteMessage: 'Le patient n’apparaîtra plus dans vos listes. Ses cas et son historique sont conservés.',

@@ -1,0 +1,49 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useStrings} from '../strings/LocalizationProvider';
+import {Button} from '../ui/Button';
+import {ConfirmSheet} from '../ui/ConfirmSheet';
+import {useAction} from '../ui/useAction';
+import {removeEmployee} from './employeeActions';
+
+function formatConsequences(openCaseCount, {employees: {removeMessage, unassignWarning}}) {
+  return openCaseCount > 0 ? `${unassignWarning(openCaseCount)} ${removeMessage}` : removeMessage;
+}
+
+export function RemoveEmployeeButton({employee, disabled}) {
+  const navigation = useNavigation();
+  const strings = useStrings();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const removeAction = useAction(removeEmployee, {
+    onSuccess: () => {
+      setIsConfirming(false);
+      // The owner may already have left while the call was in flight.
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+    },
+  });
+
+  return (
+    <>
+      <Button
+        label={strings.employees.remove}
+        aria-label={strings.employees.removeEmployee}
+        icon="account-remove-outline"
+        variant="dangerText"
+        disabled={disabled}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          title={strings.employees.removeTitle(employee.displayName)}
+          message={formatConsequences(employee.openCases.length, strings)}
+          confirmLabel={strings.employees.remove}
+          isBusy={removeAction.isPending}
+          onConfirm={() => removeAction.run(employee.id)}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+import {callFunction} from '../services/callFunction';
+
+export function createInviteCode({firebase}) {
+  return callFunction(firebase, 'createInviteCode', {});
+}
+
+export function revokeInviteCode({firebase}, code) {
+  return callFunction(firebase, 'revokeInviteCode', {code});
+}
+
+export function removeEmployee({firebase}, employeeId) {
+  return callFunction(firebase, 'removeEmployee', {employeeId});
+}

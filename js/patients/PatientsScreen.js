@@ -1,0 +1,66 @@
+import {useCallback, useState} from 'react';
+import {useAccount} from '../account/AccountProvider';
+import {useStrings} from '../strings/LocalizationProvider';
+import {EmptyState} from '../ui/EmptyState';
+import {SearchField} from '../ui/forms/SearchField';
+import {QueryState} from '../ui/QueryState';
+import {Screen} from '../ui/screen/Screen';
+import {TabHeader} from '../ui/screen/TabHeader';
+import {NoPatientResults} from './NoPatientResults';
+import {PatientList} from './PatientList';
+import {PatientSheet} from './PatientSheet';
+import {usePatientSearch} from './usePatientSearch';
+
+export function PatientsScreen({navigation}) {
+  const strings = useStrings();
+  const {organization, isReadOnly} = useAccount();
+  const [searchText, setSearchText] = useState('');
+  const [isAdding, setIsAdding] = useState(false);
+  const search = usePatientSearch(searchText);
+  const hasNoPatients = search.data?.length === 0 && !search.isSearching;
+  const hasNoMatches = search.data?.length === 0 && search.isSearching;
+  const openPatient = useCallback(({id}) => navigation.navigate('PatientHistory', {patientId: id}), [navigation]);
+  const newPatientAction = {
+    label: strings.patients.newPatient,
+    icon: 'plus',
+    disabled: isReadOnly,
+    onPress: () => setIsAdding(true),
+  };
+
+  function showSavedPatient() {
+    setIsAdding(false);
+    setSearchText('');
+  }
+
+  function openDuplicate(patient) {
+    setIsAdding(false);
+    openPatient(patient);
+  }
+
+  return (
+    <Screen
+      header={<TabHeader overline={organization.name} title={strings.patients.title} />}
+      toolbar={
+        !hasNoPatients && (
+          <SearchField label={strings.patients.searchLabel} value={searchText} onChangeText={setSearchText} />
+        )
+      }
+      floatingAction={!hasNoPatients && newPatientAction}>
+      <QueryState query={search}>
+        {patients => patients.length > 0 && <PatientList search={search} onPressPatient={openPatient} />}
+      </QueryState>
+      {hasNoPatients && (
+        <EmptyState icon="account-multiple-outline" {...strings.patients.empty} action={newPatientAction} />
+      )}
+      {hasNoMatches && <NoPatientResults searchText={searchText} search={search} />}
+      {isAdding && (
+        <PatientSheet
+          initialName={hasNoMatches ? searchText : ''}
+          onSaved={showSavedPatient}
+          onSelectDuplicate={openDuplicate}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
+    </Screen>
+  );
+}
