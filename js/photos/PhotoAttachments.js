@@ -38,7 +38,7 @@ function PhotoSourceCard({photoImport}) {
           {message}
         </Text>
       </Column>
-      <PhotoSourceButtons photoImport={photoImport} isCompact disabled={isReadOnly} />
+      <PhotoSourceButtons photoImport={photoImport} disabled={isReadOnly} />
       {canDrop && (isWideLayout || isDragging) && (
         <Text variant="caption" color="onSurfaceVariant" isCentered>
           {strings.photos.dropHint}

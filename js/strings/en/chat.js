@@ -1,1 +1,37 @@
-export const chat = {};
+export const chat = {
+  title: 'Chat',
+  caseNumber: caseNumber => `Case ${caseNumber}`,
+  messages: 'Messages',
+  message: 'Message',
+  caption: 'Add a caption',
+  send: 'Send',
+  attachPhoto: 'Attach a photo',
+  showNewest: 'Go to the newest message',
+  empty: {
+    title: 'No messages yet',
+    message: 'Ask a question or share a photo. It all stays with this case.',
+  },
+  draft: {
+    title: 'Chat is not open yet',
+    message: 'It opens as soon as the lab has received this case.',
+  },
+  openDraft: 'Open the draft',
+  closed: dayCount => `This chat is read-only, because the case closed more than ${dayCount} days ago.`,
+  planRequired: 'Chat needs an active plan',
+  earlierOffline: 'Earlier messages will load when you are back online.',
+  earlierFailed: 'Earlier messages could not be loaded.',
+  marks: {
+    queued: 'Waiting to send',
+    refused: 'Not sent',
+    delivered: 'Delivered',
+    read: 'Read',
+  },
+  refusal: 'This chat did not accept the message.',
+  discardPhotos: {
+    title: 'Discard the attached photos?',
+    message: 'They have not been sent. Your text is kept.',
+  },
+  confirmDelete: 'Delete message',
+  deleteTitle: 'Delete this message?',
+  deleteMessage: 'It has not been sent, and will be removed from this device.',
+};

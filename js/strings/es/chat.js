@@ -1,1 +1,37 @@
-export const chat = {};
+export const chat = {
+  title: 'Chat',
+  caseNumber: caseNumber => `Caso ${caseNumber}`,
+  messages: 'Mensajes',
+  message: 'Mensaje',
+  caption: 'Añada un comentario',
+  send: 'Enviar',
+  attachPhoto: 'Adjuntar una foto',
+  showNewest: 'Ir al último mensaje',
+  empty: {
+    title: 'Aún no hay mensajes',
+    message: 'Haga una pregunta o comparta una foto. Todo queda en este caso.',
+  },
+  draft: {
+    title: 'El chat aún no está abierto',
+    message: 'Se abre en cuanto el laboratorio recibe este caso.',
+  },
+  openDraft: 'Abrir el borrador',
+  closed: dayCount => `Este chat es de solo lectura porque el caso se cerró hace más de ${dayCount} días.`,
+  planRequired: 'Requiere un plan activo',
+  earlierOffline: 'Los mensajes anteriores se cargarán cuando vuelva la conexión.',
+  earlierFailed: 'No se pudieron cargar los mensajes anteriores.',
+  marks: {
+    queued: 'Pendiente de envío',
+    refused: 'No enviado',
+    delivered: 'Entregado',
+    read: 'Leído',
+  },
+  refusal: 'Este chat no aceptó el mensaje.',
+  discardPhotos: {
+    title: '¿Descartar las fotos adjuntas?',
+    message: 'No se han enviado. Su texto se conserva.',
+  },
+  confirmDelete: 'Eliminar mensaje',
+  deleteTitle: '¿Eliminar este mensaje?',
+  deleteMessage: 'No se ha enviado y se eliminará de este dispositivo.',
+};

@@ -1,1 +1,37 @@
-export const chat = {};
+export const chat = {
+  title: 'Discussion',
+  caseNumber: caseNumber => `Cas ${caseNumber}`,
+  messages: 'Messages',
+  message: 'Message',
+  caption: 'Ajouter une légende',
+  send: 'Envoyer',
+  attachPhoto: 'Joindre une photo',
+  showNewest: 'Aller au dernier message',
+  empty: {
+    title: 'Aucun message pour l’instant',
+    message: 'Posez une question ou partagez une photo. Tout reste lié à ce cas.',
+  },
+  draft: {
+    title: 'La discussion n’est pas encore ouverte',
+    message: 'Elle s’ouvre dès que le labo a reçu ce cas.',
+  },
+  openDraft: 'Ouvrir le brouillon',
+  closed: dayCount => `Cette discussion est en lecture seule, car le cas est clos depuis plus de ${dayCount} jours.`,
+  planRequired: 'Abonnement requis',
+  earlierOffline: 'Les messages précédents s’afficheront au retour de la connexion.',
+  earlierFailed: 'Les messages précédents n’ont pas pu être chargés.',
+  marks: {
+    queued: 'En attente d’envoi',
+    refused: 'Non envoyé',
+    delivered: 'Distribué',
+    read: 'Lu',
+  },
+  refusal: 'Cette discussion n’a pas accepté le message.',
+  discardPhotos: {
+    title: 'Abandonner les photos jointes ?',
+    message: 'Elles n’ont pas été envoyées. Votre texte est conservé.',
+  },
+  confirmDelete: 'Supprimer le message',
+  deleteTitle: 'Supprimer ce message ?',
+  deleteMessage: 'Il n’a pas été envoyé et sera supprimé de cet appareil.',
+};

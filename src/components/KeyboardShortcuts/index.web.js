@@ -9,8 +9,3 @@ export function useKeyboardShortcuts(handlersByKey) {
     return () => document.removeEventListener('keydown', handleKeyDown);
   }, []);
 }
-
-/** Enter submits, except with Shift, during IME composition, or on a touch keyboard, which has no Shift+Enter. */
-export function isSubmitKeyPress({nativeEvent: {key, shiftKey, isComposing}}) {
-  return key === 'Enter' && !shiftKey && !isComposing && !window.matchMedia('(pointer: coarse)').matches;
-}
