@@ -3,9 +3,8 @@ import * as z from 'zod';
 import {defineMemberCallable} from '../common/callables.js';
 import {getReference, readDocument} from '../common/documents.js';
 import {createInputRefusal, createRefusal, parseInput} from '../common/refusals.js';
-import {buildDelaySchema, canTransition, CLOSED_STATUSES, STATUSES} from '../domain/caseStatus.js';
-import {buildOptionalTextSchema, idSchema} from '../domain/fields.js';
-import {MAX_SHIPPING_NOTE_LENGTH} from '../domain/limits.js';
+import {buildDelaySchema, canTransition, CLOSED_STATUSES, completionSchema, STATUSES} from '../domain/caseStatus.js';
+import {idSchema} from '../domain/fields.js';
 import {ROLES} from '../domain/roles.js';
 import {notifyOtherSide} from '../notifications/notify.js';
 import {buildStatsContribution} from '../reports/buildStatsContribution.js';
@@ -15,7 +14,6 @@ import {buildCasePriceUpdate, buildCaseUpdate, buildStatusEvent} from './transit
 
 // The remaining fields depend on toStatus and on the stored case; parseStatusDetails validates them.
 const inputSchema = z.looseObject({caseId: idSchema, requestId: idSchema, toStatus: z.enum(STATUSES, 'required')});
-const completionSchema = z.object({shippingNote: buildOptionalTextSchema(MAX_SHIPPING_NOTE_LENGTH)});
 
 function parseStatusDetails(request, labCase) {
   const schema = {delayed: buildDelaySchema(labCase), completed: completionSchema}[request.toStatus];

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import {DAY_MS} from './dates.js';
-import {dateSchema, getFieldErrors, reasonSchema} from './fields.js';
-import {CHAT_OPEN_DAYS_AFTER_CLOSE} from './limits.js';
+import {buildOptionalTextSchema, dateSchema, getFieldErrors, reasonSchema} from './fields.js';
+import {CHAT_OPEN_DAYS_AFTER_CLOSE, MAX_SHIPPING_NOTE_LENGTH} from './limits.js';
 import {getSide} from './roles.js';
 
 export const OPEN_STATUSES = ['sent', 'accepted', 'delayed'];
@@ -34,6 +34,8 @@ export function buildDelaySchema(labCase) {
 export function validateDelay(labCase, delay) {
   return getFieldErrors(buildDelaySchema(labCase).safeParse(delay));
 }
+
+export const completionSchema = z.object({shippingNote: buildOptionalTextSchema(MAX_SHIPPING_NOTE_LENGTH)});
 
 export function isChatWritable(labCase, now) {
   if (CLOSED_STATUSES.includes(labCase.status)) {
