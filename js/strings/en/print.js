@@ -1,1 +1,18 @@
-export const print = {};
+export const print = {
+  action: 'Print or share',
+  title: 'Lab prescription',
+  message: 'It carries no prices, so it can travel with the work.',
+  print: 'Print',
+  printOrSave: 'Print or save as PDF',
+  sharePdf: 'Share as PDF',
+  practice: 'Prescriber',
+  lab: 'Laboratory',
+  licenseNumber: 'Licence number',
+  sentDate: 'Sent',
+  chart: notationName => `Chart (${notationName} numbers)`,
+  restorations: 'Restorations',
+  amendments: 'Amendments, included above',
+  sentBy: 'Sent by',
+  signature: 'Prescriber’s signature',
+  signatureDate: 'Date',
+};

@@ -1,1 +1,18 @@
-export const print = {};
+export const print = {
+  action: 'Imprimir o compartir',
+  title: 'Prescripción de laboratorio',
+  message: 'No incluye precios, así que puede acompañar al trabajo.',
+  print: 'Imprimir',
+  printOrSave: 'Imprimir o guardar como PDF',
+  sharePdf: 'Compartir como PDF',
+  practice: 'Prescriptor',
+  lab: 'Laboratorio',
+  licenseNumber: 'Número de licencia',
+  sentDate: 'Enviado',
+  chart: notationName => `Odontograma (notación ${notationName})`,
+  restorations: 'Restauraciones',
+  amendments: 'Modificaciones, ya incluidas arriba',
+  sentBy: 'Enviado por',
+  signature: 'Firma del prescriptor',
+  signatureDate: 'Fecha',
+};

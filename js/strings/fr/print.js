@@ -1,1 +1,18 @@
-export const print = {};
+export const print = {
+  action: 'Imprimer ou partager',
+  title: 'Fiche de laboratoire',
+  message: 'Elle ne mentionne aucun prix et peut donc accompagner le travail.',
+  print: 'Imprimer',
+  printOrSave: 'Imprimer ou enregistrer en PDF',
+  sharePdf: 'Partager en PDF',
+  practice: 'Prescripteur',
+  lab: 'Laboratoire',
+  licenseNumber: 'Numéro d’agrément',
+  sentDate: 'Envoyé',
+  chart: notationName => `Schéma (notation ${notationName})`,
+  restorations: 'Restaurations',
+  amendments: 'Modifications, intégrées ci-dessus',
+  sentBy: 'Envoyé par',
+  signature: 'Signature du prescripteur',
+  signatureDate: 'Date',
+};

@@ -1,0 +1,30 @@
+import {StyleSheet} from 'react-native';
+import {useStrings} from '../../strings/LocalizationProvider';
+import {ToothChart} from '../../teeth/ToothChart';
+import {Card} from '../../ui/Card';
+import {describeRemarks, formatPatientDetails} from './describePrescription';
+import {LabeledValue} from './LabeledValue';
+
+export function ChartAndNotes({labCase}) {
+  const strings = useStrings();
+  const fields = [
+    ...describeRemarks(labCase, strings),
+    {label: strings.caseDetail.patient, value: formatPatientDetails(labCase, strings)},
+  ].filter(({value}) => value);
+  return (
+    <>
+      <Card style={styles.chartCard}>
+        <ToothChart lines={labCase.lineSummaries} />
+      </Card>
+      {fields.length > 0 && (
+        <Card>
+          {fields.map(field => (
+            <LabeledValue key={field.label} {...field} selectable />
+          ))}
+        </Card>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({chartCard: {padding: 8}});

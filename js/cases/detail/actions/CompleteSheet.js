@@ -1,0 +1,26 @@
+import {completionSchema} from '../../../../functions/domain/caseStatus';
+import {useStrings} from '../../../strings/LocalizationProvider';
+import {TextField} from '../../../ui/forms/TextField';
+import {useSchemaForm} from '../../../ui/forms/useSchemaForm';
+import {transitionCase} from '../../caseActions';
+import {useIdempotentAction} from '../useIdempotentAction';
+import {FormSheet} from './FormSheet';
+
+export function CompleteSheet({labCase, unsentValues, onDismiss, onClose}) {
+  const {complete: labels, shippingNote: noteLabel} = useStrings().caseDetail;
+  const form = useSchemaForm(completionSchema, unsentValues ?? {shippingNote: ''});
+  const completeAction = useIdempotentAction(transitionCase, {onSuccess: onClose});
+  const submitForm = form.createSubmitHandler(values =>
+    completeAction.run({caseId: labCase.id, toStatus: 'completed', ...values}),
+  );
+  return (
+    <FormSheet
+      form={form}
+      title={labels.title(labCase.caseNumber)}
+      message={labels.message(labCase.dentistName)}
+      submitButton={{label: labels.confirm, icon: 'check', isBusy: completeAction.isPending, onPress: submitForm}}
+      onDismiss={onDismiss}>
+      <TextField control={form.control} name="shippingNote" label={noteLabel} hint={labels.hint} multiline />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,34 @@
+import {buildDelaySchema, getEffectiveDueDate} from '../../../../functions/domain/caseStatus';
+import {addWorkingDays} from '../../../../functions/domain/dates';
+import {useFormatters, useStrings} from '../../../strings/LocalizationProvider';
+import {DateField} from '../../../ui/forms/DateField';
+import {TextField} from '../../../ui/forms/TextField';
+import {useSchemaForm} from '../../../ui/forms/useSchemaForm';
+import {useToday} from '../../../utilities/useClockValue';
+import {transitionCase} from '../../caseActions';
+import {useIdempotentAction} from '../useIdempotentAction';
+import {FormSheet} from './FormSheet';
+
+export function DelaySheet({labCase, unsentValues, onDismiss, onClose}) {
+  const {delay: labels, reason: reasonLabel} = useStrings().caseDetail;
+  const {formatDate} = useFormatters();
+  const today = useToday(labCase.labTimeZone);
+  const dueDate = getEffectiveDueDate(labCase);
+  const defaultValues = {proposedDueDate: addWorkingDays(dueDate > today ? dueDate : today, 1), reason: ''};
+  const form = useSchemaForm(buildDelaySchema(labCase), unsentValues ?? defaultValues);
+  const delayAction = useIdempotentAction(transitionCase, {onSuccess: onClose});
+  const submitForm = form.createSubmitHandler(values =>
+    delayAction.run({caseId: labCase.id, toStatus: 'delayed', ...values}),
+  );
+  return (
+    <FormSheet
+      form={form}
+      title={labels.title(labCase.caseNumber)}
+      message={labels.message(formatDate(dueDate), labCase.dentistName)}
+      submitButton={{label: labels.confirm, isBusy: delayAction.isPending, onPress: submitForm}}
+      onDismiss={onDismiss}>
+      <DateField control={form.control} name="proposedDueDate" label={labels.date} minimumDate={today} />
+      <TextField control={form.control} name="reason" label={reasonLabel} multiline />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,38 @@
+import * as z from 'zod';
+import {REMAKE_REASONS} from '../../../../functions/domain/prescription';
+import {useStrings} from '../../../strings/LocalizationProvider';
+import {TileField} from '../../../ui/forms/TileField';
+import {useSchemaForm} from '../../../ui/forms/useSchemaForm';
+import {useAction} from '../../../ui/useAction';
+import {buildOptions} from '../../../utilities/buildOptions';
+import {FormSheet} from './FormSheet';
+import {useCopyCase} from './useCopyCase';
+
+const remakeSchema = z.object({remakeReason: z.enum(REMAKE_REASONS, 'required')});
+
+export function RemakeSheet({labCase, queries, unsentValues, onDismiss, onClose}) {
+  const strings = useStrings();
+  const labels = strings.caseDetail.remake;
+  const copyCase = useCopyCase(labCase, queries);
+  const form = useSchemaForm(remakeSchema, unsentValues ?? {remakeReason: null});
+  const remakeAction = useAction((services, {remakeReason}) => copyCase(remakeReason), {
+    requiresNetwork: false,
+    onSuccess: onClose,
+  });
+  const submitForm = form.createSubmitHandler(remakeAction.run);
+  return (
+    <FormSheet
+      form={form}
+      title={labels.title(labCase.caseNumber)}
+      message={labels.message}
+      submitButton={{label: labels.confirm, isBusy: remakeAction.isPending, onPress: submitForm}}
+      onDismiss={onDismiss}>
+      <TileField
+        control={form.control}
+        name="remakeReason"
+        label={strings.caseDetail.reason}
+        options={buildOptions(REMAKE_REASONS, strings.restorations.remakeReasons)}
+      />
+    </FormSheet>
+  );
+}

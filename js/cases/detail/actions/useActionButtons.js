@@ -1,0 +1,46 @@
+import {useAccount} from '../../../account/AccountProvider';
+import {useStrings} from '../../../strings/LocalizationProvider';
+import {useAction} from '../../../ui/useAction';
+import {transitionCase} from '../../caseActions';
+import {useIdempotentAction} from '../useIdempotentAction';
+import {getActionNames} from './getActionNames';
+import {useCopyCase} from './useCopyCase';
+
+/** Returns the Button props of the member's actions. An action without its own onPress opens the sheet of its name. */
+export function useActionButtons(labCase, queries, openSheet) {
+  const strings = useStrings().caseDetail;
+  const {role, isReadOnly} = useAccount();
+  const copyCase = useCopyCase(labCase, queries);
+  const acceptAction = useIdempotentAction(transitionCase);
+  const copyAction = useAction(() => copyCase(), {requiresNetwork: false});
+  const canCopy = Boolean(queries.lines.data && queries.photos.data);
+
+  const buttonsByName = {
+    accept: {
+      label: strings.accept,
+      icon: 'check',
+      isBusy: acceptAction.isPending,
+      onPress: () => acceptAction.run({caseId: labCase.id, toStatus: 'accepted'}),
+    },
+    decline: {label: strings.decline.action, variant: 'tonal'},
+    delay: {label: strings.delay.action, variant: 'tonal'},
+    complete: {label: strings.complete.action, icon: 'check', disabled: labCase.unacknowledgedAmendmentCount > 0},
+    cancel: {label: strings.cancel.action, variant: 'dangerTonal'},
+    changeLab: {label: strings.changeLab.action, disabled: !canCopy},
+    remake: {label: strings.remake.action, icon: 'repeat', variant: 'tonal', disabled: !canCopy},
+    copy: {
+      label: strings.copyToDraft,
+      icon: 'content-copy',
+      variant: 'tonal',
+      disabled: !canCopy,
+      isBusy: copyAction.isPending,
+      onPress: () => copyAction.run(),
+    },
+  };
+
+  return getActionNames(role, labCase).map(name => ({
+    onPress: () => openSheet(name),
+    ...buttonsByName[name],
+    disabled: isReadOnly || buttonsByName[name].disabled,
+  }));
+}

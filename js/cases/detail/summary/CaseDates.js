@@ -1,0 +1,36 @@
+import {StyleSheet} from 'react-native';
+import {useFormatters, useStrings} from '../../../strings/LocalizationProvider';
+import {Row} from '../../../ui/Layout';
+import {Pill} from '../../../ui/Pill';
+import {countDaysUntilDue, isOverdue} from '../../dueDates';
+import {useGetLabToday} from '../../useGetLabToday';
+import {LabeledValue} from '../LabeledValue';
+
+function CaseDate({label, date, color}) {
+  const {formatDate} = useFormatters();
+  return (
+    date && <LabeledValue label={label} value={formatDate(date)} variant="subtitle" color={color} style={styles.date} />
+  );
+}
+
+export function CaseDates({labCase}) {
+  const strings = useStrings();
+  const getLabToday = useGetLabToday();
+  const today = getLabToday(labCase);
+  return (
+    <Row isWrapping>
+      <CaseDate label={strings.caseDetail.dueDate} date={labCase.dueDate} />
+      <CaseDate label={strings.caseDetail.proposedDueDate} date={labCase.proposedDueDate} color="warning" />
+      <CaseDate label={strings.caseDetail.shippedDate} date={labCase.completedAt} color="success" />
+      {isOverdue(labCase, today) && (
+        <Pill
+          tone="danger"
+          icon="alert-circle-outline"
+          label={strings.cases.overdue(-countDaysUntilDue(labCase, today))}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({date: {flexGrow: 1, flexBasis: '45%'}});

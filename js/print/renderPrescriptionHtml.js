@@ -1,0 +1,78 @@
+import Mustache from 'mustache';
+import {describeAmendment} from '../cases/detail/amendments/describeAmendment';
+import {describeRemarks, formatPatientDetails, formatRemakeReason} from '../cases/detail/describePrescription';
+import {describeDetails, formatShade} from '../restorations/describeLine';
+import {renderChartSvg} from '../teeth/renderChartSvg';
+import {joinDetails} from '../utilities/joinDetails';
+import {PRESCRIPTION_TEMPLATE} from './prescriptionTemplate';
+
+// A page outlives the day on which it is printed, so it never says "Today" or omits the year.
+function formatInstant(instant, {formatLongDate, formatTime}) {
+  return `${formatLongDate(instant)}, ${formatTime(instant)}`;
+}
+
+function describeParty(heading, name, {address, phone, licenseNumber}, strings) {
+  const license = licenseNumber && strings.restorations.detailSummary(strings.print.licenseNumber, licenseNumber);
+  return {heading, name, details: [address, phone, license].filter(Boolean)};
+}
+
+function describeFacts({sentAt, dueDate, proposedDueDate, completedAt, remakeOf}, {strings, formatters}) {
+  const labels = strings.caseDetail;
+  const describeDate = (label, date) => date && {label, value: formatters.formatLongDate(date)};
+  return [
+    describeDate(strings.print.sentDate, sentAt),
+    describeDate(labels.dueDate, dueDate),
+    describeDate(labels.proposedDueDate, proposedDueDate),
+    describeDate(labels.shippedDate, completedAt),
+    remakeOf && {label: labels.remake.original(remakeOf.caseNumber), value: formatRemakeReason(remakeOf, strings)},
+  ].filter(Boolean);
+}
+
+function describePrintedLine(line, {strings, toothFormatters}) {
+  const {itemName, teeth, ponticTeeth, quantity, shade} = line;
+  const {formatTeeth, formatToothNumbers, formatTeethInWords} = toothFormatters;
+  return {
+    itemName,
+    summary: joinDetails(
+      formatTeeth(teeth),
+      ponticTeeth.length > 0 && strings.restorations.pontics(ponticTeeth.length, formatToothNumbers(ponticTeeth)),
+      strings.restorations.quantity(quantity),
+    ),
+    teethInWords: formatTeethInWords(teeth),
+    shade: formatShade(shade, strings),
+    details: describeDetails(line, strings),
+  };
+}
+
+function describePrintedAmendment(amendment, {strings, formatters, toothFormatters}) {
+  const {restoration, changes, acknowledgement} = describeAmendment(amendment, strings, toothFormatters);
+  const attribution = joinDetails(formatInstant(amendment.at, formatters), amendment.byUserName, acknowledgement);
+  return {restoration, changes, attribution};
+}
+
+/** Renders a sent case as a printable page without amounts. context is {strings, formatters, toothFormatters}. */
+export function renderPrescriptionHtml({labCase, lines, amendments, practice, lab}, context) {
+  const {strings, formatters, toothFormatters} = context;
+  const {caseNumber, patientName, dentistName} = labCase;
+  return Mustache.render(PRESCRIPTION_TEMPLATE, {
+    locale: formatters.locale,
+    labels: {...strings.print, shade: strings.restorations.fields.shade},
+    caseNumber,
+    caseTitle: strings.caseDetail.title(caseNumber),
+    status: strings.cases.statuses[labCase.status],
+    patientName,
+    patientDetails: joinDetails(strings.caseDetail.patient, formatPatientDetails(labCase, strings)),
+    parties: [
+      describeParty(strings.print.practice, joinDetails(dentistName, practice.name), practice, strings),
+      describeParty(strings.print.lab, lab.name, lab, strings),
+    ],
+    facts: describeFacts(labCase, context),
+    chartTitle: strings.print.chart(toothFormatters.notationName),
+    chartSvg: renderChartSvg({lines, notation: toothFormatters.notation, strings}),
+    lines: lines.map(line => describePrintedLine(line, context)),
+    amendments: amendments.map(amendment => describePrintedAmendment(amendment, context)),
+    remarks: describeRemarks(labCase, strings),
+    dentistName,
+    sentAt: formatInstant(labCase.sentAt, formatters),
+  });
+}
