@@ -1,9 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {useAccount} from '../account/AccountProvider';
-import {getEmployeesQuery} from '../employees/employeeQueries';
-import {combineQueries} from '../services/queries/combineQueries';
-import {useLiveQuery} from '../services/queries/useLiveQuery';
+import {useEmployees} from '../employees/useEmployees';
 import {useStrings} from '../strings/LocalizationProvider';
 import {Button} from '../ui/Button';
 import {EmptyState} from '../ui/EmptyState';
@@ -16,22 +13,16 @@ import {useAction} from '../ui/useAction';
 import {joinDetails} from '../utilities/joinDetails';
 import {AssigneeOption} from './AssigneeOption';
 import {assignCase} from './caseActions';
-import {useGetLabToday} from './useGetLabToday';
-import {useOpenCases} from './useOpenCases';
-import {formatWorkload} from './workload';
 
-function EmployeeOptions({employees, openCases, assigneeId, pendingAssigneeId, onSelect}) {
+function EmployeeOptions({employees, assigneeId, pendingAssigneeId, onSelect}) {
   const strings = useStrings();
-  const getLabToday = useGetLabToday();
-  const sortedEmployees = [...employees].sort((first, second) => first.displayName.localeCompare(second.displayName));
-  const getAssignedCases = employeeId => openCases.filter(labCase => labCase.assigneeId === employeeId);
   return (
     <Column role="radiogroup" aria-label={strings.cases.assignee}>
-      {sortedEmployees.map(({id, displayName}) => (
+      {employees.map(({id, displayName, workload}) => (
         <AssigneeOption
           key={id}
           name={displayName}
-          workload={formatWorkload(getAssignedCases(id), getLabToday, strings)}
+          workload={workload}
           isSelected={id === assigneeId}
           isBusy={id === pendingAssigneeId}
           onPress={() => onSelect(id)}
@@ -44,8 +35,7 @@ function EmployeeOptions({employees, openCases, assigneeId, pendingAssigneeId, o
 export function AssignSheet({labCase, onClose}) {
   const navigation = useNavigation();
   const strings = useStrings();
-  const {orgId} = useAccount();
-  const query = combineQueries({employees: useLiveQuery(getEmployeesQuery(orgId)), openCases: useOpenCases()});
+  const employeesQuery = useEmployees();
   const assignAction = useAction(assignCase, {onSuccess: () => onClose()});
   const [requestedAssigneeId, setRequestedAssigneeId] = useState();
   const pendingAssigneeId = assignAction.isPending ? requestedAssigneeId : undefined;
@@ -78,12 +68,11 @@ export function AssignSheet({labCase, onClose}) {
       onClose={onClose}
       footer={labCase.assigneeId && unassignButton}>
       <Text color="onSurfaceVariant">{joinDetails(labCase.patientName, labCase.practiceName)}</Text>
-      <QueryState query={query} skeleton={<ListSkeleton rowCount={2} />}>
-        {({employees, openCases}) =>
+      <QueryState query={employeesQuery} skeleton={<ListSkeleton rowCount={2} />}>
+        {employees =>
           employees.length > 0 ? (
             <EmployeeOptions
               employees={employees}
-              openCases={openCases}
               assigneeId={labCase.assigneeId}
               pendingAssigneeId={pendingAssigneeId}
               onSelect={selectAssignee}

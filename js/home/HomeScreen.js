@@ -1,10 +1,60 @@
+import {useDeferredValue, useState} from 'react';
 import {useAccount} from '../account/AccountProvider';
 import {useStrings} from '../strings/LocalizationProvider';
+import {SearchField} from '../ui/forms/SearchField';
+import {Column, Row} from '../ui/Layout';
+import {QueryState} from '../ui/QueryState';
 import {Screen} from '../ui/screen/Screen';
-import {TabHeader} from '../ui/screen/TabHeader';
+import {AssigneeFilter} from './filters/AssigneeFilter';
+import {NO_FILTERS} from './filters/inboxFilters';
+import {HomeCases} from './HomeCases';
+import {HomeHeader} from './HomeHeader';
+import {NoCases} from './NoCases';
+import {useHomeCases} from './useHomeCases';
+import {useNewPrescriptionAction} from './useNewPrescriptionAction';
 
 export function HomeScreen() {
   const strings = useStrings();
-  const {organization} = useAccount();
-  return <Screen header={<TabHeader overline={organization.name} title={strings.home.tab} />} />;
+  const {role, side} = useAccount();
+  const casesQuery = useHomeCases();
+  const newPrescriptionAction = useNewPrescriptionAction();
+  const [searchText, setSearchText] = useState('');
+  const deferredSearchText = useDeferredValue(searchText);
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const isEmpty = casesQuery.data?.hasCases === false;
+
+  const toolbar = (
+    <Row gap={10}>
+      <Column isFlexible>
+        <SearchField label={strings.home.searchLabels[side]} value={searchText} onChangeText={setSearchText} />
+      </Column>
+      {role === 'technician' && searchText === '' && casesQuery.data && (
+        <AssigneeFilter
+          openCases={casesQuery.data.openCases}
+          selectedAssignee={filters.assignee}
+          onSelect={assignee => setFilters({...filters, assignee})}
+        />
+      )}
+    </Row>
+  );
+
+  return (
+    <Screen header={<HomeHeader />} toolbar={!isEmpty && toolbar} floatingAction={!isEmpty && newPrescriptionAction}>
+      <QueryState query={casesQuery}>
+        {({openCases, closedSections, hasCases}) =>
+          hasCases ? (
+            <HomeCases
+              openCases={openCases}
+              closedSections={closedSections}
+              searchText={deferredSearchText}
+              filters={filters}
+              onChangeFilters={setFilters}
+            />
+          ) : (
+            <NoCases />
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
 }

@@ -1,8 +1,8 @@
-import {replaceEqualDeep} from '@tanstack/react-query';
 import {memo} from 'react';
 import {View} from 'react-native';
 import {createUseStyles} from '../../theme/createUseStyles';
 import {Card} from '../../ui/Card';
+import {arePropsDeepEqual} from '../../utilities/arePropsDeepEqual';
 import {getDraftState} from '../draftState';
 import {CaseSummary} from './CaseSummary';
 import {DraftNotice} from './DraftNotice';
@@ -25,13 +25,8 @@ function CaseCardContent({labCase, today, isSelected, isPatientHidden, renderAct
   );
 }
 
-// The same case is a different object in each query's result, such as the results of two successive searches.
-function arePropsEqual(previousProps, nextProps) {
-  return replaceEqualDeep(previousProps, nextProps) === previousProps;
-}
-
 /** isPatientHidden titles the card with its item. renderActions(labCase) may return controls to show under the summary. */
-export const CaseCard = memo(CaseCardContent, arePropsEqual);
+export const CaseCard = memo(CaseCardContent, arePropsDeepEqual);
 
 const useStyles = createUseStyles(({colors}) => ({
   card: {padding: 0},

@@ -1,1 +1,25 @@
-export const notifications = {};
+export const notifications = {
+  title: 'Notifications',
+  unread: 'Unread',
+  unreadCount: count => `${count} unread`,
+  markAllRead: 'Mark all as read',
+  empty: {
+    title: 'No notifications yet',
+    message: 'When something changes on one of your cases, you will see it here.',
+  },
+  titles: {
+    sent: practiceName => `New case from ${practiceName}`,
+    cancelled: practiceName => `${practiceName} cancelled a case`,
+    amended: dentistName => `${dentistName} amended a prescription`,
+    accepted: labName => `${labName} accepted your case`,
+    completed: labName => `${labName} completed your case`,
+    amendmentAcknowledged: labName => `${labName} acknowledged your amendment`,
+    delayed: (labName, date) => `${labName} delayed your case to ${date}`,
+    declined: labName => `${labName} cannot take your case`,
+    priceChanged: total => `The total changed to ${total}`,
+    assigned: ownerName => `${ownerName} assigned you a case`,
+    accountDeleted: organizationName => `${organizationName} closed its account`,
+  },
+  priceChangedDetail: estimate => `Your estimate was ${estimate}. The lab’s prices changed before the case arrived.`,
+  accountDeletedDetail: 'Contact them directly about this case.',
+};

@@ -1,3 +1,71 @@
 export const home = {
   tab: 'Inicio',
+  titles: {
+    dentist: 'Casos',
+    technician: 'Bandeja',
+    employee: 'Mis casos',
+  },
+  placeholder: {
+    title: 'Ningún caso seleccionado',
+    message: 'Elija un caso para ver su prescripción, sus fotos y su chat.',
+  },
+  searchLabels: {
+    practice: 'Paciente, laboratorio o n.º',
+    lab: 'Paciente, clínica o n.º',
+  },
+  sections: {
+    needsAttention: 'Requieren su atención',
+    queued: 'Pendientes de envío',
+    draft: 'Borradores',
+    sent: 'Enviados',
+    accepted: 'Aceptados',
+    inProduction: 'En producción',
+    delayed: 'Retrasados',
+    completed: 'Terminados',
+    cancelled: 'Cancelados',
+    closed: 'Casos cerrados',
+  },
+  newPrescription: 'Nueva prescripción',
+  accept: 'Aceptar',
+  assign: 'Asignar',
+  reassign: 'Reasignar',
+  caseAccepted: caseNumber => `El caso ${caseNumber} ya está en producción.`,
+  counters: {
+    new: 'Nuevos',
+    dueSoon: 'En 2 días',
+    overdue: 'Vencidos',
+  },
+  filterByAssignee: 'Filtrar por empleado',
+  everyone: 'Todos',
+  unassigned: 'Sin asignar',
+  assignedTo: name => `Asignados a ${name}`,
+  clearFilter: 'Quitar',
+  showAll: 'Mostrar todos los casos',
+  noFilteredCases: {
+    title: 'Nada por aquí',
+    message: 'Ningún caso abierto coincide con este filtro.',
+  },
+  noSearchResults: {
+    offline: {
+      title: 'Sin coincidencias en este dispositivo',
+      message: 'Los casos más antiguos se buscarán cuando vuelva la conexión.',
+    },
+    incomplete: {
+      title: 'Sin coincidencias en los casos recientes',
+      message: 'Aún puede coincidir un caso más antiguo.',
+    },
+    searchMore: 'Buscar en casos anteriores',
+  },
+  noCases: 'Aún no hay casos',
+  sendFirstCase: 'Envíe su primera prescripción y sígala aquí hasta su entrega.',
+  connectLab: {
+    title: 'Conecte su laboratorio',
+    subtitle: 'Pídale su código de 8 caracteres.',
+  },
+  fillCatalogue: 'Añada lo que fabrica su laboratorio y dé su código de conexión a los dentistas.',
+  addFirstItem: 'Añadir el primer artículo',
+  shareConnectCode:
+    'Su catálogo está listo. Comparta su código de conexión y los casos de sus dentistas llegarán aquí.',
+  addMoreItems: 'Añadir más artículos',
+  awaitAssignment: 'Los casos aparecen aquí en cuanto se le asignan.',
 };

@@ -1,3 +1,71 @@
 export const home = {
   tab: 'Accueil',
+  titles: {
+    dentist: 'Cas',
+    technician: 'Réception',
+    employee: 'Mes cas',
+  },
+  placeholder: {
+    title: 'Aucun cas sélectionné',
+    message: 'Choisissez un cas pour voir sa prescription, ses photos et sa discussion.',
+  },
+  searchLabels: {
+    practice: 'Patient, labo ou n° de cas',
+    lab: 'Patient, cabinet ou n°',
+  },
+  sections: {
+    needsAttention: 'À vérifier',
+    queued: 'En attente d’envoi',
+    draft: 'Brouillons',
+    sent: 'Envoyés',
+    accepted: 'Acceptés',
+    inProduction: 'En fabrication',
+    delayed: 'Retardés',
+    completed: 'Terminés',
+    cancelled: 'Annulés',
+    closed: 'Cas clôturés',
+  },
+  newPrescription: 'Nouvelle prescription',
+  accept: 'Accepter',
+  assign: 'Attribuer',
+  reassign: 'Réattribuer',
+  caseAccepted: caseNumber => `Le cas ${caseNumber} est en fabrication.`,
+  counters: {
+    new: 'Nouveaux',
+    dueSoon: 'Sous 2 jours',
+    overdue: 'En retard',
+  },
+  filterByAssignee: 'Filtrer par employé',
+  everyone: 'Tout le monde',
+  unassigned: 'Non attribués',
+  assignedTo: name => `Attribués à ${name}`,
+  clearFilter: 'Effacer',
+  showAll: 'Afficher tous les cas',
+  noFilteredCases: {
+    title: 'Rien à afficher',
+    message: 'Aucun cas en cours ne correspond à ce filtre.',
+  },
+  noSearchResults: {
+    offline: {
+      title: 'Aucun résultat sur cet appareil',
+      message: 'Les cas plus anciens seront cherchés au retour de la connexion.',
+    },
+    incomplete: {
+      title: 'Aucun résultat parmi les cas récents',
+      message: 'Un cas plus ancien peut encore correspondre.',
+    },
+    searchMore: 'Chercher plus loin',
+  },
+  noCases: 'Aucun cas pour l’instant',
+  sendFirstCase: 'Envoyez votre première prescription et suivez-la ici jusqu’à l’expédition.',
+  connectLab: {
+    title: 'Connectez votre laboratoire',
+    subtitle: 'Demandez-lui son code à 8 caractères.',
+  },
+  fillCatalogue: 'Ajoutez ce que votre laboratoire fabrique, puis donnez votre code de connexion aux dentistes.',
+  addFirstItem: 'Ajouter un premier article',
+  shareConnectCode:
+    'Votre catalogue est prêt. Partagez votre code de connexion : les cas de vos dentistes arriveront ici.',
+  addMoreItems: 'Ajouter d’autres articles',
+  awaitAssignment: 'Les cas apparaissent ici dès qu’ils vous sont attribués.',
 };

@@ -1,0 +1,17 @@
+import {getQueryPrefix, matchesSearch} from '../../../functions/domain/search';
+
+export function filterBySearch(cases, searchText, side) {
+  return cases.filter(({patientName, caseNumber, labName, practiceName}) =>
+    matchesSearch([patientName, caseNumber, side === 'lab' ? practiceName : labName].join(' '), searchText),
+  );
+}
+
+/**
+ * Chooses the one word of searchText that the server filters by. An organization's name matches a large part of the
+ * history, so a word that names none of knownCases' organizations is preferred.
+ */
+export function selectSearchPrefix(searchText, knownCases) {
+  const organizationNames = [...new Set(knownCases.flatMap(({labName, practiceName}) => [labName, practiceName]))];
+  const selectiveWords = searchText.split(/\s+/).filter(word => !matchesSearch(organizationNames.join(' '), word));
+  return getQueryPrefix(selectiveWords.join(' ')) ?? getQueryPrefix(searchText);
+}

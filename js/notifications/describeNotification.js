@@ -1,0 +1,44 @@
+import {STATUS_ICONS, STATUS_TONES} from '../cases/statusAppearance';
+import {joinDetails} from '../utilities/joinDetails';
+
+// Every other type is named after a status, and has that status's appearance.
+const APPEARANCES_BY_TYPE = {
+  amended: {icon: 'file-edit-outline', tone: 'warning'},
+  amendmentAcknowledged: {icon: 'file-check-outline', tone: 'success'},
+  declined: {icon: 'cancel', tone: 'danger'},
+  priceChanged: {icon: 'tag-outline', tone: 'warning'},
+  assigned: {icon: 'account-arrow-left-outline', tone: 'info'},
+  accountDeleted: {icon: 'account-off-outline', tone: 'danger'},
+};
+
+function getWording({type, actorName, organizationName, parameters}, text, {formatDate, formatPrice}) {
+  switch (type) {
+    case 'amended':
+    case 'assigned':
+      return {title: text.titles[type](actorName)};
+    case 'delayed':
+      return {
+        title: text.titles.delayed(organizationName, formatDate(parameters.proposedDueDate)),
+        detail: parameters.reason,
+      };
+    case 'priceChanged':
+      return {
+        title: text.titles.priceChanged(formatPrice(parameters.totalPrice, parameters.currency)),
+        detail: text.priceChangedDetail(formatPrice(parameters.estimatedTotalPrice, parameters.currency)),
+      };
+    case 'accountDeleted':
+      return {title: text.titles.accountDeleted(organizationName), detail: text.accountDeletedDetail};
+    default:
+      return {title: text.titles[type](organizationName), detail: parameters.reason};
+  }
+}
+
+/** Returns {icon, tone, title, caseLabel, detail?} for notification. */
+export function describeNotification(notification, strings, formatters) {
+  const {type, patientName, caseNumber} = notification;
+  return {
+    ...(APPEARANCES_BY_TYPE[type] ?? {icon: STATUS_ICONS[type], tone: STATUS_TONES[type]}),
+    ...getWording(notification, strings.notifications, formatters),
+    caseLabel: joinDetails(patientName, strings.cases.caseNumber(caseNumber)),
+  };
+}

@@ -1,0 +1,21 @@
+import {useCallback, useState} from 'react';
+import {useAccount} from '../account/AccountProvider';
+import {useLiveQuery} from '../services/queries/useLiveQuery';
+import {getLatestNotificationQuery} from './notificationQueries';
+
+/** Returns {notification, dismiss}. notification is the newest one if it arrived after the app opened, or else null. */
+export function useIncomingNotification() {
+  const {userId} = useAccount();
+  const {data: notifications} = useLiveQuery(getLatestNotificationQuery(userId));
+  const latestNotification = notifications?.[0];
+  const latestCreatedAt = latestNotification?.createdAt ?? 0;
+  // The baseline is a server time, because the device's clock may be wrong.
+  const [dismissedCreatedAt, setDismissedCreatedAt] = useState(null);
+  if (notifications && dismissedCreatedAt === null) {
+    setDismissedCreatedAt(latestCreatedAt);
+  }
+
+  const dismiss = useCallback(() => setDismissedCreatedAt(latestCreatedAt), [latestCreatedAt]);
+  const isIncoming = dismissedCreatedAt !== null && latestCreatedAt > dismissedCreatedAt;
+  return {notification: isIncoming ? latestNotification : null, dismiss};
+}
