@@ -45,7 +45,10 @@ export function useUpload(storagePath) {
   });
 }
 
-/** Counts the patients, cases and messages that have work which only this device holds. */
+/** Counts the patients, cases and messages with unsent work. A refused message may be in a thread that is gone. */
 export function useUnsentCount() {
-  return useOutboxState(({queue}) => new Set(getUnsentEntries(queue).map(entry => entry.documentId)).size);
+  return useOutboxState(({queue}) => {
+    const entries = getUnsentEntries(queue).filter(({message, refusal}) => !(message && refusal));
+    return new Set(entries.map(entry => entry.documentId)).size;
+  });
 }

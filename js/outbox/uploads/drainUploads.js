@@ -28,8 +28,6 @@ async function runUpload(context, upload) {
     for (const file of getUploadFiles(upload)) {
       await settleRequest(transferFile(context, file), TRANSFER_TIMEOUT_MS);
     }
-    await enqueueResult(context, storagePath, entry);
-    setUploadError(context.store, storagePath, null);
   } catch (cause) {
     const error = normalizeError(cause);
     setUploadError(context.store, storagePath, error);
@@ -38,6 +36,8 @@ async function runUpload(context, upload) {
     }
     throw error;
   }
+  setUploadError(context.store, storagePath, null);
+  await enqueueResult(context, storagePath, entry);
 }
 
 async function runRemoval({session, store}, storagePath) {

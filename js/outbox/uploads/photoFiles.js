@@ -30,9 +30,10 @@ export function deleteReleasedFiles(localFiles, previousUploads, uploads) {
   return deleteUnusedFiles(localFiles, previousUploads.flatMap(getFileNames), uploads);
 }
 
-/** Deletes the files that an interrupted process left without an upload. */
+/** Deletes the files that an interrupted process left without an upload. It never rejects. */
 export async function deleteOrphanedFiles(localFiles, uploads) {
-  return deleteUnusedFiles(localFiles, await localFiles.listFileNames(), uploads);
+  const fileNames = await localFiles.listFileNames().catch(() => []);
+  return deleteUnusedFiles(localFiles, fileNames, uploads);
 }
 
 /** Copies a picked photo to durable storage and calls enqueueUpload({fileId}). Leaves no file behind on failure. */
