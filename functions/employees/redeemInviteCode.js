@@ -1,15 +1,11 @@
 import {getAuth} from 'firebase-admin/auth';
-import * as z from 'zod';
 import {buildUser} from '../accounts/buildUser.js';
 import {assertLoginExists} from '../accounts/logins.js';
 import {defineCallable} from '../common/callables.js';
 import {runCodeRedemption} from '../common/codeRedemption.js';
 import {getReference, readDocument} from '../common/documents.js';
 import {createRefusal} from '../common/refusals.js';
-import {codeSchema} from '../domain/codes.js';
-import {nameSchema} from '../domain/fields.js';
-
-const inputSchema = z.object({code: codeSchema, displayName: nameSchema});
+import {inviteRedemptionSchema} from '../domain/account.js';
 
 function assertRedeemable(code, invite) {
   if (!invite) {
@@ -45,7 +41,7 @@ async function joinLab(transaction, {code, displayName}, auth) {
   return invite.labId;
 }
 
-export const redeemInviteCode = defineCallable({inputSchema}, async (request, auth) => {
+export const redeemInviteCode = defineCallable({inputSchema: inviteRedemptionSchema}, async (request, auth) => {
   await assertLoginExists(auth.uid);
   const orgId = await runCodeRedemption(auth.uid, transaction => joinLab(transaction, request, auth));
   await getAuth().setCustomUserClaims(auth.uid, {role: 'employee', orgId});

@@ -1,33 +1,61 @@
-import * as z from 'zod';
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {signInSchema} from '../../functions/domain/account';
 import {useStrings} from '../strings/LocalizationProvider';
+import {MIN_TOUCH_SIZE} from '../theme/metrics';
 import {Button} from '../ui/Button';
-import {Card} from '../ui/Card';
-import {TextField} from '../ui/forms/TextField';
+import {FieldError} from '../ui/forms/FieldError';
 import {useSchemaForm} from '../ui/forms/useSchemaForm';
-import {Screen} from '../ui/screen/Screen';
-import {ScrollContent} from '../ui/screen/ScrollContent';
+import {Column, Row} from '../ui/Layout';
+import {Text} from '../ui/Text';
+import {Touchable} from '../ui/Touchable';
 import {useAction} from '../ui/useAction';
 import {signIn} from './authentication';
+import {BrandScreen} from './BrandScreen';
+import {EmailField} from './fields/EmailField';
+import {PasswordField} from './fields/PasswordField';
+import {PasswordResetSheet} from './PasswordResetSheet';
 
-const signInSchema = z.object({email: z.string().trim().min(1, 'required'), password: z.string().min(1, 'required')});
-
-export function SignInScreen() {
+export function SignInScreen({navigation}) {
   const strings = useStrings();
-  const {control, createSubmitHandler} = useSchemaForm(signInSchema, {email: '', password: ''});
-  const signInAction = useAction(signIn);
+  const [isResettingPassword, setIsResettingPassword] = useState(false);
+  const form = useSchemaForm(signInSchema, {email: '', password: ''});
+  const signInAction = useAction(signIn, {handleError: showRefusal});
+  const submitForm = form.createSubmitHandler(signInAction.run);
+  const refusalCode = form.formState.errors.root?.message;
+  const fieldProps = {control: form.control, onChange: () => refusalCode && form.clearErrors('root')};
+
+  function showRefusal({errorCode, isTransient}) {
+    if (!isTransient) {
+      form.setError('root', {message: errorCode});
+    }
+    return !isTransient;
+  }
+
   return (
-    <Screen>
-      <ScrollContent>
-        <Card>
-          <TextField control={control} name="email" label={strings.account.email} />
-          <TextField control={control} name="password" label={strings.account.password} secureTextEntry />
-          <Button
-            label={strings.account.signIn}
-            isBusy={signInAction.isPending}
-            onPress={createSubmitHandler(signInAction.run)}
-          />
-        </Card>
-      </ScrollContent>
-    </Screen>
+    <BrandScreen title={strings.account.signIn}>
+      <EmailField {...fieldProps} {...form.getNextFieldProps('password')} />
+      <Column>
+        <PasswordField {...fieldProps} {...(refusalCode && {error: true})} onSubmitEditing={submitForm} />
+        <Row>
+          <Column isFlexible>
+            <FieldError validationCode={refusalCode} />
+          </Column>
+          <Touchable onPress={() => setIsResettingPassword(true)} style={styles.resetLink}>
+            <Text variant="captionStrong" color="primary">
+              {strings.account.forgotPassword}
+            </Text>
+          </Touchable>
+        </Row>
+        <Button label={strings.account.signIn} isBusy={signInAction.isPending} onPress={submitForm} />
+      </Column>
+      <Button label={strings.account.register} variant="tonal" onPress={() => navigation.navigate('Register')} />
+      <Button label={strings.account.joinWithCode} variant="text" onPress={() => navigation.navigate('JoinLab')} />
+      {isResettingPassword && (
+        <PasswordResetSheet initialEmail={form.getValues('email')} onClose={() => setIsResettingPassword(false)} />
+      )}
+    </BrandScreen>
   );
 }
+
+const styles = StyleSheet.create({resetLink: {minHeight: MIN_TOUCH_SIZE, maxWidth: '60%', justifyContent: 'center'}});

@@ -3,22 +3,28 @@ import {combineQueries} from '../services/queries/combineQueries';
 import {useLiveQuery} from '../services/queries/useLiveQuery';
 import {useServices} from '../services/ServicesProvider';
 import {getOrganizationQuery, getSubscriptionQuery, getUserQuery} from './accountQueries';
-import {refreshClaims} from './authentication';
+import {refreshClaims, reloadLogin} from './authentication';
+
+const CLAIMS_POLL_INTERVAL_MS = 5000;
 
 function getMembership(identity, user) {
-  if (user?.orgId === null) {
-    return 'removed';
+  if (user === undefined || (identity.orgId && identity.orgId === user?.orgId)) {
+    return 'member';
   }
-  return user === undefined || user?.orgId === identity.orgId ? 'member' : 'unregistered';
+  return user && identity.role === 'employee' ? 'removed' : 'unregistered';
 }
 
-/** Refreshes the token when the server has changed the user's organization since the token was issued. */
+/**
+ * Refreshes the login while its orgId claim differs from the users document: after a removal, or after joining a lab
+ * or deleting the account on another device. It polls, because the server does not change the two atomically.
+ */
 function useClaimsRefresh(identity, user) {
   const services = useServices();
   useQuery({
     queryKey: ['claims', user?.orgId],
-    queryFn: () => refreshClaims(services),
-    enabled: Boolean(user) && user.orgId !== identity.orgId,
+    queryFn: () => reloadLogin(services).then(() => refreshClaims(services)),
+    enabled: user !== undefined && (user?.orgId ?? null) !== identity.orgId,
+    refetchInterval: CLAIMS_POLL_INTERVAL_MS,
   });
 }
 

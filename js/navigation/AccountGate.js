@@ -2,6 +2,7 @@ import {useIsRestoring} from '@tanstack/react-query';
 import {AccountLoadingScreen} from '../account/AccountLoadingScreen';
 import {AccountProvider} from '../account/AccountProvider';
 import {removedEmployeeRoutes, unregisteredRoutes} from '../account/accountRoutes';
+import {useIsDeletingAccount} from '../account/session/SessionProvider';
 import {useAccountDocuments} from '../account/useAccountDocuments';
 import {LocalizationProvider} from '../strings/LocalizationProvider';
 import {SplashScreen} from '../ui/screen/SplashScreen';
@@ -26,8 +27,10 @@ function AccountScreens({membership, documentsQuery}) {
 
 export function AccountGate({identity}) {
   const isRestoringCache = useIsRestoring();
+  const isDeletingAccount = useIsDeletingAccount();
   const {membership, language, documentsQuery} = useAccountDocuments(identity);
-  if (isRestoringCache) {
+  const hasAccess = membership === 'member' && Boolean(documentsQuery.data);
+  if (isRestoringCache || (isDeletingAccount && !hasAccess)) {
     return <SplashScreen />;
   }
   return (

@@ -1,5 +1,8 @@
 import {createStackNavigator} from '@react-navigation/stack';
 import {useMemo} from 'react';
+import {StyleSheet} from 'react-native';
+import {OfflineNotice} from '../account/OfflineNotice';
+import {ScreenBannerContext} from '../ui/screen/Screen';
 import {buildGateLinking} from './linking';
 import {NavigationRoot} from './NavigationRoot';
 import {renderScreenBoundary, useStackScreenOptions} from './screenOptions';
@@ -12,11 +15,15 @@ export function GateNavigator({routes}) {
   const linking = useMemo(() => buildGateLinking(routes), [routes]);
   return (
     <NavigationRoot routes={routes} linking={linking}>
-      <Stack.Navigator screenOptions={screenOptions} screenLayout={renderScreenBoundary}>
-        {routes.map(({name, component}) => (
-          <Stack.Screen key={name} name={name} component={component} />
-        ))}
-      </Stack.Navigator>
+      <ScreenBannerContext value={<OfflineNotice style={styles.banner} />}>
+        <Stack.Navigator screenOptions={screenOptions} screenLayout={renderScreenBoundary}>
+          {routes.map(({name, component}) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+        </Stack.Navigator>
+      </ScreenBannerContext>
     </NavigationRoot>
   );
 }
+
+const styles = StyleSheet.create({banner: {marginBottom: 8}});

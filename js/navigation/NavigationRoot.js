@@ -2,10 +2,12 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {useTheme} from 'react-native-paper';
 import {useStrings} from '../strings/LocalizationProvider';
+import {usePendingLinkState} from './pendingLink';
 
 export function NavigationRoot({routes, linking, children}) {
   const {dark, colors} = useTheme();
   const strings = useStrings();
+  const initialState = usePendingLinkState(linking);
   const theme = useMemo(
     () => ({...DefaultTheme, dark, colors: {...DefaultTheme.colors, background: colors.background}}),
     [dark, colors],
@@ -17,7 +19,11 @@ export function NavigationRoot({routes, linking, children}) {
   }
 
   return (
-    <NavigationContainer theme={theme} linking={linking} documentTitle={{formatter: formatPageTitle}}>
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      initialState={initialState}
+      documentTitle={{formatter: formatPageTitle}}>
       {children}
     </NavigationContainer>
   );

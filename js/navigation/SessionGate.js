@@ -4,9 +4,11 @@ import {QueryProvider} from '../services/queries/QueryProvider';
 import {SplashScreen} from '../ui/screen/SplashScreen';
 import {AccountGate} from './AccountGate';
 import {GateNavigator} from './GateNavigator';
+import {PendingLinkContext, usePendingLinkPath} from './pendingLink';
 
 export function SessionGate() {
   const identity = useIdentity();
+  const pendingLinkPath = usePendingLinkPath(identity?.orgId);
   if (identity === undefined) {
     return <SplashScreen />;
   }
@@ -14,7 +16,9 @@ export function SessionGate() {
   const scopeId = identity ? `${identity.userId}:${identity.orgId}` : 'signed-out';
   return (
     <QueryProvider key={scopeId} scopeId={scopeId}>
-      {identity ? <AccountGate identity={identity} /> : <GateNavigator routes={signedOutRoutes} />}
+      <PendingLinkContext value={pendingLinkPath}>
+        {identity ? <AccountGate identity={identity} /> : <GateNavigator routes={signedOutRoutes} />}
+      </PendingLinkContext>
     </QueryProvider>
   );
 }

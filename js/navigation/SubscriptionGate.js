@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useAccount} from '../account/AccountProvider';
 import {OutboxProvider} from '../outbox/OutboxProvider';
 import {ReadOnlyAccessContext} from '../subscription/ReadOnlyAccessContext';
+import {useSubscriptionRecheck} from '../subscription/useSubscriptionRecheck';
 import {ToothNotationProvider} from '../teeth/ToothNotationProvider';
 import {GateNavigator} from './GateNavigator';
 import {MainNavigator} from './MainNavigator';
@@ -9,6 +10,7 @@ import {LOCKED_ROUTES} from './routes';
 
 export function SubscriptionGate() {
   const account = useAccount();
+  useSubscriptionRecheck(account.role);
   // Once unlocked, a lapse makes the open screen read-only instead of replacing it with the Paywall.
   const [isUnlocked, setIsUnlocked] = useState(account.role === 'employee');
   if (!isUnlocked && !account.isReadOnly) {

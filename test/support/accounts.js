@@ -32,6 +32,10 @@ export async function createLogin() {
   return {...credentials, userId: localId};
 }
 
+export function disableLogin({userId}) {
+  return callAuthEmulator('accounts:update', {localId: userId, disableUser: true});
+}
+
 async function createMember({role, orgId, displayName, toothNotation = 'fdi', language = null}) {
   const login = await createLogin();
   const user = {email: login.email, role, displayName, orgId, toothNotation, language, createdAt: new Date()};

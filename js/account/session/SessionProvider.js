@@ -21,3 +21,7 @@ export function useSessionStore() {
 export function useIdentity() {
   return useStore(useSessionStore(), ({identity, isRegistering}) => (isRegistering ? null : identity));
 }
+
+export function useIsDeletingAccount() {
+  return useStore(useSessionStore(), state => state.isDeleting);
+}

@@ -6,11 +6,12 @@ import {shallow} from 'zustand/shallow';
 /**
  * identity is {userId, email, role, orgId}, null when signed out, and undefined until it is known. It is persisted
  * because Firebase Auth waits for a network request before it reports a stored user. isRegistering keeps the
- * signed-out screens mounted between creating a login and receiving its claims.
+ * signed-out screens mounted between creating a login and receiving its claims. isDeleting hides the account
+ * states through which a deletion passes.
  */
 export function createSessionStore(storage) {
   return createStore(
-    persist(() => ({identity: undefined, isRegistering: false}), {
+    persist(() => ({identity: undefined, isRegistering: false, isDeleting: false}), {
       name: 'session',
       version: 1,
       storage: createJSONStorage(() => storage),

@@ -1,6 +1,70 @@
 export const account = {
+  tagline: 'From chair to bench,\nwith nothing left out.',
+  offline: 'You are offline. Connect to continue.',
   signIn: 'Sign in',
   signOut: 'Sign out',
   email: 'E-mail',
   password: 'Password',
+  passwordHint: length => `At least ${length} characters.`,
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  forgotPassword: 'Forgot password?',
+  reset: {
+    title: 'Reset your password',
+    message: 'We will e-mail you a link to choose a new one.',
+    email: 'Account e-mail',
+    send: 'Send link',
+    sentTitle: 'Check your inbox',
+    sentMessage: email => `If ${email} has an account, a link is on its way. It may land in your spam folder.`,
+    backToSignIn: 'Back to sign in',
+  },
+  register: 'Create an account',
+  createAccount: 'Create account',
+  roleQuestion: 'I am a',
+  roles: {
+    dentist: 'Dentist',
+    technician: 'Technician',
+    employee: 'Lab employee',
+  },
+  roleHints: {
+    dentist: 'I send cases to a lab',
+    technician: 'I run a dental lab',
+  },
+  displayName: 'Your name',
+  organizationNames: {
+    practice: 'Practice name',
+    lab: 'Lab name',
+  },
+  currency: 'Currency',
+  searchCurrencies: 'Currency name or code',
+  currencyHint: 'For your prices and revenue. It cannot be changed later.',
+  aboutYou: 'About you',
+  signInDetails: 'Sign-in details',
+  joinWithCode: 'Join a lab with an invite code',
+  joinTitle: 'Join a lab',
+  join: 'Join lab',
+  joinMessage: 'Your lab’s plan covers you, so there is nothing to pay.',
+  inviteCode: 'Invite code',
+  inviteCodeHint: dayCount => `Ask the lab’s owner for one. It works once, within ${dayCount} days.`,
+  signedInAs: email => `Signed in as ${email}`,
+  unregistered: {
+    title: 'Finish setting up',
+    message: 'Your sign-in works, but it does not belong to a practice or lab yet.',
+    action: 'Finish registering',
+  },
+  removed: {
+    title: 'You are no longer in this lab',
+    message:
+      'The owner removed you or closed the lab, so its cases have been cleared from this device. To join a lab, ask its owner for a new invite code.',
+    action: 'Enter a new invite code',
+  },
+  unsent: {
+    title: 'Sign out with unsent work?',
+    message: count =>
+      count === 1
+        ? '1 item has not been sent. It stays on this device, and is sent when you next sign in here.'
+        : `${count} items have not been sent. They stay on this device, and are sent when you next sign in here.`,
+    confirm: 'Sign out anyway',
+    cancel: 'Stay signed in',
+  },
 };

@@ -41,4 +41,5 @@ export const errors = {
   unexpected: 'Something went wrong.',
   'weak-password': 'Choose a stronger password.',
   'wrong-credentials': 'Wrong e-mail or password.',
+  'wrong-password': 'Wrong password.',
 };

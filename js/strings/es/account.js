@@ -1,6 +1,70 @@
 export const account = {
+  tagline: 'Del sillón al taller,\nsin olvidar nada.',
+  offline: 'No hay conexión. Conéctese para continuar.',
   signIn: 'Iniciar sesión',
   signOut: 'Cerrar sesión',
   email: 'Correo electrónico',
   password: 'Contraseña',
+  passwordHint: length => `Al menos ${length} caracteres.`,
+  showPassword: 'Mostrar la contraseña',
+  hidePassword: 'Ocultar la contraseña',
+  forgotPassword: '¿Olvidó la contraseña?',
+  reset: {
+    title: 'Restablecer la contraseña',
+    message: 'Le enviaremos un enlace para elegir una nueva.',
+    email: 'Correo de la cuenta',
+    send: 'Enviar enlace',
+    sentTitle: 'Revise su correo',
+    sentMessage: email => `Si ${email} tiene una cuenta, el enlace va de camino. Puede llegar al correo no deseado.`,
+    backToSignIn: 'Volver al inicio de sesión',
+  },
+  register: 'Crear una cuenta',
+  createAccount: 'Crear cuenta',
+  roleQuestion: 'Soy',
+  roles: {
+    dentist: 'Dentista',
+    technician: 'Protésico',
+    employee: 'Empleado de laboratorio',
+  },
+  roleHints: {
+    dentist: 'Envío casos a un laboratorio',
+    technician: 'Dirijo un laboratorio',
+  },
+  displayName: 'Su nombre',
+  organizationNames: {
+    practice: 'Nombre de la clínica',
+    lab: 'Nombre del laboratorio',
+  },
+  currency: 'Moneda',
+  searchCurrencies: 'Nombre o código de la moneda',
+  currencyHint: 'Para sus precios e ingresos. No se podrá cambiar después.',
+  aboutYou: 'Sus datos',
+  signInDetails: 'Datos de acceso',
+  joinWithCode: 'Unirse a un laboratorio con un código',
+  joinTitle: 'Unirse a un laboratorio',
+  join: 'Unirse al laboratorio',
+  joinMessage: 'El plan de su laboratorio le cubre: no tiene que pagar nada.',
+  inviteCode: 'Código de invitación',
+  inviteCodeHint: dayCount => `Pídalo al responsable del laboratorio. Sirve una vez, durante ${dayCount} días.`,
+  signedInAs: email => `Sesión iniciada como ${email}`,
+  unregistered: {
+    title: 'Complete el registro',
+    message: 'Su acceso funciona, pero aún no pertenece a ninguna clínica ni laboratorio.',
+    action: 'Completar el registro',
+  },
+  removed: {
+    title: 'Ya no pertenece a este laboratorio',
+    message:
+      'El responsable le dio de baja o cerró el laboratorio, y sus casos se han borrado de este dispositivo. Para unirse a un laboratorio, pida un nuevo código de invitación.',
+    action: 'Introducir un código nuevo',
+  },
+  unsent: {
+    title: '¿Cerrar sesión con envíos pendientes?',
+    message: count =>
+      count === 1
+        ? 'Queda 1 elemento sin enviar. Se guarda en este dispositivo y se enviará cuando vuelva a iniciar sesión aquí.'
+        : `Quedan ${count} elementos sin enviar. Se guardan en este dispositivo y se enviarán cuando vuelva a iniciar sesión aquí.`,
+    confirm: 'Cerrar sesión igualmente',
+    cancel: 'Mantener la sesión',
+  },
 };

@@ -41,4 +41,5 @@ export const errors = {
   unexpected: 'Algo ha fallado.',
   'weak-password': 'Elija una contraseña más segura.',
   'wrong-credentials': 'Correo o contraseña incorrectos.',
+  'wrong-password': 'Contraseña incorrecta.',
 };

@@ -41,4 +41,5 @@ export const errors = {
   unexpected: 'Un problème est survenu.',
   'weak-password': 'Choisissez un mot de passe plus robuste.',
   'wrong-credentials': 'E-mail ou mot de passe incorrect.',
+  'wrong-password': 'Mot de passe incorrect.',
 };

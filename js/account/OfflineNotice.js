@@ -1,0 +1,14 @@
+import {useIsOnline} from '../services/ConnectivityProvider';
+import {useStrings} from '../strings/LocalizationProvider';
+import {Notice} from '../ui/Notice';
+
+/** The offline banner of the screens on which nothing can be queued. */
+export function OfflineNotice({style}) {
+  const strings = useStrings();
+  const isOnline = useIsOnline();
+  return (
+    !isOnline && (
+      <Notice role="status" tone="inverse" icon="cloud-off-outline" message={strings.account.offline} style={style} />
+    )
+  );
+}
