@@ -11,11 +11,14 @@ export function Pill({label, icon, tone = 'neutral'}) {
   return (
     <Row gap={4} style={[styles.pill, {backgroundColor: tones[tone].fill}]}>
       {icon && <Icon name={icon} size={14} color={tone} />}
-      <Text variant="label" color={tone} maxFontSizeMultiplier={1.5}>
+      <Text variant="label" color={tone} maxFontSizeMultiplier={1.5} style={styles.label}>
         {label}
       </Text>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({pill: {paddingHorizontal: 9, paddingVertical: 4, borderRadius: RADII.full}});
+const styles = StyleSheet.create({
+  label: {flexShrink: 1},
+  pill: {maxWidth: '100%', paddingHorizontal: 9, paddingVertical: 4, borderRadius: RADII.full},
+});

@@ -7,7 +7,7 @@ import {ConfirmSheet} from '../ConfirmSheet';
  * Asks before any back action removes a screen whose form isDirty. The screen renders discardSheet, and calls
  * closeScreen to leave without the question once its input is saved.
  */
-export function useDiscardGuard(isDirty) {
+export function useDiscardGuard(isDirty, {title, message} = {}) {
   const navigation = useNavigation();
   const strings = useStrings();
   const isSavedRef = useRef(false);
@@ -31,8 +31,8 @@ export function useDiscardGuard(isDirty) {
 
   const discardSheet = blockedAction && (
     <ConfirmSheet
-      title={strings.common.discardTitle}
-      message={strings.common.discardMessage}
+      title={title ?? strings.common.discardTitle}
+      message={message ?? strings.common.discardMessage}
       confirmLabel={strings.common.discard}
       cancelLabel={strings.common.keepEditing}
       onConfirm={() => {
