@@ -1,0 +1,71 @@
+import {useWatch} from 'react-hook-form';
+import {StyleSheet} from 'react-native';
+import {useFormatters, useStrings} from '../../strings/LocalizationProvider';
+import {Button} from '../../ui/Button';
+import {Column, Row} from '../../ui/Layout';
+import {Text} from '../../ui/Text';
+import {estimateTotalPrice} from '../form/estimates';
+import {useLineFields, usePrescription} from '../form/PrescriptionContext';
+import {validatePrescription} from '../form/validation';
+
+function EstimatedTotal() {
+  const strings = useStrings();
+  const {formatPrice} = useFormatters();
+  const {lab, serviceItems} = usePrescription().references;
+  const lines = useLineFields(['teeth', 'serviceItemId', 'quantity']);
+  const isPriced = lab && serviceItems && lines.some(line => line.serviceItemId);
+  return (
+    <>
+      <Text variant="subtitle" isTabular>
+        {isPriced ? formatPrice(estimateTotalPrice(lines, serviceItems), lab.currency) : '–'}
+      </Text>
+      <Text variant="caption" color="onSurfaceVariant">
+        {strings.prescription.estimatedTotal}
+      </Text>
+    </>
+  );
+}
+
+/** Subscribes only to the required fields, so that typing optional text does not validate the form. */
+function useIsSendable() {
+  const {form, references} = usePrescription();
+  useWatch({control: form.control, name: ['patientId', 'labId', 'dueDate']});
+  useLineFields(['teeth', 'serviceItemId', 'shade', 'quantity']);
+  return Object.keys(validatePrescription(form.getValues(), references)).length === 0;
+}
+
+/**
+ * The footer of a step before Review: summary, Next, and a jump to Review once the prescription can be sent.
+ * checkStep() flags what the step still needs, and returns whether it may be left. onNext replaces the next step.
+ */
+export function StepFooter({summary = <EstimatedTotal />, checkStep = () => true, onNext}) {
+  const strings = useStrings().prescription;
+  const {steps} = usePrescription();
+  const canJumpToReview = useIsSendable() && steps.position.stepName !== 'details';
+  const openNext = onNext ?? steps.openNextStep;
+  return (
+    <Row isSpread isWrapping>
+      <Column aria-live="polite" style={styles.summary}>
+        {summary}
+      </Column>
+      <Row style={[styles.buttons, canJumpToReview && styles.twoButtons]}>
+        {canJumpToReview && (
+          <Button
+            variant="tonal"
+            label={strings.review}
+            onPress={() => checkStep() && steps.openPosition({stepName: 'review'})}
+            style={styles.button}
+          />
+        )}
+        <Button label={strings.next} onPress={() => checkStep() && openNext()} style={styles.button} />
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {flexGrow: 1, flexBasis: 100},
+  buttons: {flexGrow: 1, maxWidth: 240},
+  twoButtons: {maxWidth: 360},
+  button: {flexGrow: 1, flexShrink: 1, paddingHorizontal: 14},
+});

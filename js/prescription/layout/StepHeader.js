@@ -1,0 +1,51 @@
+import {memo} from 'react';
+import {View} from 'react-native';
+import {useStrings} from '../../strings/LocalizationProvider';
+import {createUseStyles} from '../../theme/createUseStyles';
+import {RADII} from '../../theme/metrics';
+import {Button} from '../../ui/Button';
+import {Row} from '../../ui/Layout';
+import {StackHeader} from '../../ui/screen/StackHeader';
+import {useShowToast} from '../../ui/toast/ToastProvider';
+import {useAction} from '../../ui/useAction';
+import {joinDetails} from '../../utilities/joinDetails';
+import {useFieldValue, usePrescription} from '../form/PrescriptionContext';
+import {STEP_NAMES} from '../form/steps';
+import {DeleteDraftButton} from './DeleteDraftButton';
+
+export const StepHeader = memo(function StepHeader() {
+  const styles = useStyles();
+  const strings = useStrings().prescription;
+  const showToast = useShowToast();
+  const {steps, draftWriter, isResumed} = usePrescription();
+  const patientName = useFieldValue('patientName');
+  const saveAction = useAction(draftWriter.saveDraft, {
+    requiresNetwork: false,
+    onSuccess: () => {
+      showToast(strings.draftSaved);
+      steps.closeForm();
+    },
+  });
+
+  return (
+    <>
+      <StackHeader
+        title={strings.steps[steps.position.stepName]}
+        subtitle={joinDetails(strings.stepOfCount(steps.stepIndex + 1, STEP_NAMES.length), patientName)}>
+        {isResumed && <DeleteDraftButton patientName={patientName} />}
+        <Button variant="text" label={strings.saveDraft} disabled={!patientName} onPress={() => saveAction.run()} />
+      </StackHeader>
+      <Row aria-hidden gap={4} style={styles.progress}>
+        {STEP_NAMES.map((stepName, index) => (
+          <View key={stepName} style={[styles.segment, index <= steps.stepIndex && styles.reachedSegment]} />
+        ))}
+      </Row>
+    </>
+  );
+});
+
+const useStyles = createUseStyles(({colors}) => ({
+  progress: {marginBottom: 10},
+  segment: {flex: 1, height: 4, borderRadius: RADII.full, backgroundColor: colors.outlineVariant},
+  reachedSegment: {backgroundColor: colors.brand},
+}));

@@ -1,0 +1,76 @@
+import {useState} from 'react';
+import {ShowMoreButton} from '../../cases/ShowMoreButton';
+import {NoPatientResults} from '../../patients/NoPatientResults';
+import {PatientRow} from '../../patients/PatientRow';
+import {PatientSheet} from '../../patients/PatientSheet';
+import {usePatientSearch} from '../../patients/usePatientSearch';
+import {useStrings} from '../../strings/LocalizationProvider';
+import {SearchField} from '../../ui/forms/SearchField';
+import {Icon} from '../../ui/Icon';
+import {RowGroup} from '../../ui/lists/RowGroup';
+import {QueryState} from '../../ui/QueryState';
+import {SectionHeader} from '../../ui/SectionHeader';
+import {FormFieldError} from '../form/FormFieldError';
+import {useFieldValue} from '../form/PrescriptionContext';
+import {EmptyPickerCard} from './EmptyPickerCard';
+
+const SELECTED_ROW_PROPS = {hasChevron: false, trailing: <Icon name="check-circle" size={20} color="primary" />};
+
+export function PatientPicker({onSelect}) {
+  const strings = useStrings();
+  const patientId = useFieldValue('patientId');
+  const [searchText, setSearchText] = useState('');
+  const [isAdding, setIsAdding] = useState(false);
+  const search = usePatientSearch(searchText);
+  const hasNoPatients = !search.isSearching && search.data?.length === 0;
+  const addAction = {label: strings.patients.newPatient, onPress: () => setIsAdding(true)};
+
+  function selectFromSheet(patient) {
+    setIsAdding(false);
+    onSelect(patient);
+  }
+
+  function renderPatients(patients) {
+    if (patients.length === 0) {
+      return <NoPatientResults searchText={searchText} search={search} />;
+    }
+    return (
+      <>
+        <RowGroup>
+          {patients.map(patient => (
+            <PatientRow
+              key={patient.id}
+              patient={patient}
+              onPress={onSelect}
+              {...(patient.id === patientId && SELECTED_ROW_PROPS)}
+            />
+          ))}
+        </RowGroup>
+        {search.isSearching && !search.isPending && search.pagedQuery.hasMore && (
+          <ShowMoreButton pagedQuery={search.pagedQuery} />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <>
+      <SectionHeader title={strings.prescription.patient} action={!hasNoPatients && addAction} />
+      {hasNoPatients ? (
+        <EmptyPickerCard icon="account-outline" {...strings.patients.empty} action={addAction} />
+      ) : (
+        <SearchField label={strings.patients.searchLabel} value={searchText} onChangeText={setSearchText} />
+      )}
+      <FormFieldError name="patientId" />
+      {!hasNoPatients && <QueryState query={search}>{renderPatients}</QueryState>}
+      {isAdding && (
+        <PatientSheet
+          initialName={searchText.trim()}
+          onSaved={selectFromSheet}
+          onSelectDuplicate={selectFromSheet}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import {memo, useCallback} from 'react';
+import {useStrings} from '../../strings/LocalizationProvider';
+import {Text} from '../../ui/Text';
+import {useShowToast} from '../../ui/toast/ToastProvider';
+import {useFieldValue, usePrescription} from '../form/PrescriptionContext';
+import {validatePrescription} from '../form/validation';
+import {StepFooter} from '../layout/StepFooter';
+import {StepScreen} from '../layout/StepScreen';
+import {LabPicker} from './LabPicker';
+import {PatientPicker} from './PatientPicker';
+
+function PartiesSummary() {
+  const strings = useStrings().cases;
+  const patientName = useFieldValue('patientName');
+  const labName = useFieldValue('labName');
+  return (
+    <>
+      <Text variant="subtitle" numberOfLines={1}>
+        {patientName || strings.noPatient}
+      </Text>
+      <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+        {labName || strings.noLab}
+      </Text>
+    </>
+  );
+}
+
+export const PatientStep = memo(function PatientStep() {
+  const strings = useStrings().prescription;
+  const showToast = useShowToast();
+  const {form, references, steps} = usePrescription();
+
+  const selectPatient = useCallback(
+    patient => {
+      const {patientId, labId, remakeOf} = form.getValues();
+      if (remakeOf && patient.id !== patientId) {
+        form.setValue('remakeOf', null);
+        showToast(strings.remakeCleared);
+      }
+      form.setValue('patientId', patient.id);
+      form.setValue('patientName', patient.fullName);
+      form.clearErrors('patientId');
+      if (labId) {
+        steps.openNextStep();
+      } else {
+        form.trigger('labId');
+      }
+    },
+    [form, steps, strings, showToast],
+  );
+
+  function checkStep() {
+    const fieldErrors = validatePrescription(form.getValues(), references);
+    form.trigger(['patientId', 'labId']);
+    return !fieldErrors.patientId && !fieldErrors.labId;
+  }
+
+  return (
+    <StepScreen footer={<StepFooter summary={<PartiesSummary />} checkStep={checkStep} />}>
+      <LabPicker />
+      <PatientPicker onSelect={selectPatient} />
+    </StepScreen>
+  );
+});

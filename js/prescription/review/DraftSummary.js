@@ -1,0 +1,15 @@
+import {buildFormValues} from '../form/formValues';
+import {useReferences} from '../form/useReferences';
+import {DraftNotices, getSyncNotice} from '../layout/DraftNotices';
+import {PrescriptionSummary} from './PrescriptionSummary';
+
+/** The summary of a stored draft that cannot be edited. */
+export function DraftSummary({draft}) {
+  const references = useReferences(draft);
+  return (
+    <>
+      <DraftNotices syncNotice={getSyncNotice(draft)} remakeOf={draft.remakeOf} />
+      <PrescriptionSummary values={buildFormValues(draft)} references={references} photos={draft.draftPhotos} />
+    </>
+  );
+}

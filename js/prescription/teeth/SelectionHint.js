@@ -1,0 +1,28 @@
+import {StyleSheet} from 'react-native';
+import {useStrings} from '../../strings/LocalizationProvider';
+import {Text} from '../../ui/Text';
+
+function getHintName({groupKind, lines, anchorTooth}) {
+  if (anchorTooth) {
+    return 'bridgeEnd';
+  }
+  return groupKind === 'bridge' && lines.some(line => line.groupKind === 'bridge') ? 'pontic' : groupKind;
+}
+
+/** Says what the next press does, or why the last one failed. Both share one row, so that the chart does not move. */
+export function SelectionHint({selection, errorName}) {
+  const strings = useStrings().prescription;
+  return (
+    <Text
+      role={errorName ? 'alert' : 'status'}
+      aria-live="polite"
+      variant={errorName ? 'captionStrong' : 'caption'}
+      color={errorName ? 'error' : 'onSurfaceVariant'}
+      isCentered
+      style={styles.hint}>
+      {errorName ? strings.selectionErrors[errorName] : strings.selectionHints[getHintName(selection)]}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({hint: {marginVertical: -4}});

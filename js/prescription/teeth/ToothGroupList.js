@@ -1,0 +1,48 @@
+import {useStrings} from '../../strings/LocalizationProvider';
+import {useToothFormatters} from '../../teeth/useToothFormatters';
+import {IconButton} from '../../ui/IconButton';
+import {ListRow} from '../../ui/lists/ListRow';
+import {RowGroup} from '../../ui/lists/RowGroup';
+import {SectionHeader} from '../../ui/SectionHeader';
+import {joinDetails} from '../../utilities/joinDetails';
+
+function ToothGroupRow({line, onRemove}) {
+  const strings = useStrings();
+  const {formatGroupTitle, formatToothNumbers, formatTeethInWords} = useToothFormatters();
+  const {itemName, teeth, ponticTeeth} = line;
+  const title = formatGroupTitle(line);
+  const ponticsText =
+    ponticTeeth.length > 0 && strings.restorations.pontics(ponticTeeth.length, formatToothNumbers(ponticTeeth));
+  return (
+    <ListRow
+      title={title}
+      subtitle={joinDetails(itemName, formatTeethInWords(teeth), ponticsText)}
+      trailing={
+        <IconButton
+          icon="close"
+          size={20}
+          color="onSurfaceVariant"
+          label={strings.prescription.removeGroup(title)}
+          onPress={() => onRemove(line.id)}
+        />
+      }
+    />
+  );
+}
+
+export function ToothGroupList({lines, onRemove}) {
+  const strings = useStrings();
+  const {notationName} = useToothFormatters();
+  return (
+    lines.length > 0 && (
+      <>
+        <SectionHeader title={strings.prescription.selectedGroups} detail={notationName} />
+        <RowGroup>
+          {lines.map(line => (
+            <ToothGroupRow key={line.id} line={line} onRemove={onRemove} />
+          ))}
+        </RowGroup>
+      </>
+    )
+  );
+}
