@@ -22,7 +22,7 @@ export function LineRow({line, currency, action}) {
   const summaryParts = [
     formatTeeth(teeth),
     ponticTeeth.length > 0 && strings.pontics(ponticTeeth.length, formatToothNumbers(ponticTeeth)),
-    isPriced && `${quantity}\u00a0× ${formatPrice(line.unitPriceSnapshot, currency)}`,
+    isPriced && `${quantity}\u00a0×\u00a0${formatPrice(line.unitPriceSnapshot, currency)}`,
     !isPriced && quantity > 1 && strings.quantity(quantity),
   ];
   return (
@@ -31,7 +31,7 @@ export function LineRow({line, currency, action}) {
         <ArchThumbnail teeth={teeth} />
         <Column isFlexible>
           <Row isSpread isWrapping gap={0} style={styles.heading}>
-            <Text variant="subtitle" style={styles.itemName}>
+            <Text variant="subtitle" style={styles.leadingText}>
               {line.itemName}
             </Text>
             {isPriced && (
@@ -40,15 +40,11 @@ export function LineRow({line, currency, action}) {
               </Text>
             )}
           </Row>
-          <Row gap={4}>
-            <Text variant="caption" style={styles.summary}>
+          <Row isWrapping gap={4}>
+            <Text variant="caption" style={styles.leadingText}>
               {summaryParts.filter(Boolean).join(' · ')}
             </Text>
-            {Boolean(line.shade) && (
-              <Row style={styles.shade}>
-                <ShadeChip shade={line.shade} />
-              </Row>
-            )}
+            {Boolean(line.shade) && <ShadeChip shade={line.shade} />}
           </Row>
           <Text variant="caption" color="onSurfaceVariant">
             {formatTeethInWords(teeth)}
@@ -64,8 +60,6 @@ export function LineRow({line, currency, action}) {
 const styles = StyleSheet.create({
   topAligned: {alignItems: 'flex-start'},
   heading: {alignItems: 'flex-start', columnGap: 8},
-  // A long amount wraps below the name when less than flexBasis would remain.
-  itemName: {flexGrow: 1, flexShrink: 1, flexBasis: 104, minWidth: 0},
-  summary: {flex: 1, minWidth: 0},
-  shade: {maxWidth: '48%'},
+  // A long amount or shade wraps below this text when less than flexBasis would remain.
+  leadingText: {flexGrow: 1, flexShrink: 1, flexBasis: 104, minWidth: 0},
 });
