@@ -8,6 +8,7 @@ import {
 import {createOutboxSession} from './outboxSession';
 import {createQueueRunner} from './queueRunner';
 import {drainEntries, hasNewEntry} from './replay/drainEntries';
+import {scheduleExpiry} from './state/confirmedEntries';
 import {createOutboxStore} from './state/outboxStore';
 import {drainUploads, hasNewUploadWork} from './uploads/drainUploads';
 import {deleteOrphanedFiles, deleteReleasedFiles} from './uploads/photoFiles';
@@ -76,7 +77,9 @@ export function createOutbox({services, localFiles, user}) {
     start() {
       setConditions({isStarted: true});
       const unsubscribe = onAuthStateChanged(services.firebase.auth, restartQueues);
+      const cancelExpiry = scheduleExpiry(context);
       return () => {
+        cancelExpiry();
         unsubscribe();
         setConditions({isStarted: false});
       };

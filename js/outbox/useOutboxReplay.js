@@ -3,7 +3,6 @@ import {AppState} from 'react-native';
 import {useIsOnline} from '../services/ConnectivityProvider';
 import {useStrings} from '../strings/LocalizationProvider';
 import {useShowToast} from '../ui/toast/ToastProvider';
-import {expireConfirmedEntries} from './state/confirmedEntries';
 
 function countRecoveredDrafts({queue}) {
   return queue.notices.filter(notice => notice.state === 'recovered').length;
@@ -30,8 +29,6 @@ export function useOutboxReplay(outbox, user, isPaused) {
   useRecoveryToast(outbox.store);
   useEffect(() => outbox.start(), [outbox]);
   useEffect(() => outbox.setConditions({user, isPaused: isPaused || !isOnline}), [outbox, user, isPaused, isOnline]);
-  // Listeners receive nothing while offline.
-  useEffect(() => (isOnline ? expireConfirmedEntries(outbox.store) : undefined), [outbox, isOnline]);
   useEffect(() => {
     const subscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') {

@@ -5,9 +5,8 @@ import {readDocument} from '../../../test/support/adminDocuments';
 import {callAs} from '../../../test/support/clients';
 import {createScenario, createSentCase} from '../../../test/support/fixtures';
 import {signIn} from '../../account/authentication';
-import {createOutboxSession} from '../outboxSession';
 import {replayEntry} from '../replay/replayEntry';
-import {buildUser, createServices, launchDevice, waitForUploadError, waitUntilEmpty} from './support/device';
+import {createServices, launchDevice, startSession, waitForUploadError, waitUntilEmpty} from './support/device';
 import {buildDraft, createPickedPhoto, readMedia} from './support/documents';
 import {blockUploads} from './support/faults';
 
@@ -20,9 +19,7 @@ beforeEach(async () => {
 });
 
 function replayFirstEntry({services, store}, account) {
-  const session = createOutboxSession(services, buildUser(account));
-  session.setConditions({isStarted: true});
-  return replayEntry(session, store.getQueue().entries[0], store.getQueue());
+  return replayEntry(startSession(services, account), store.getQueue().entries[0], store.getQueue());
 }
 
 describe('a lapse that the client has not seen', () => {

@@ -1,6 +1,8 @@
 import {readDocument} from '../../../test/support/adminDocuments';
 import {createScenario} from '../../../test/support/fixtures';
-import {launchDevice, reconnectAndDrain, waitForReplay, waitUntilEmpty} from './support/device';
+import {suspendFirestore} from '../../services/firestoreNetwork';
+import {expireConfirmedEntries} from '../state/confirmedEntries';
+import {launchDevice, reconnectAndDrain, startSession, waitForReplay, waitUntilEmpty} from './support/device';
 import {buildDraft, createPickedPhoto, readMedia, readPracticeCases, readUploadStates} from './support/documents';
 import {blockUploads} from './support/faults';
 
@@ -48,6 +50,19 @@ it('does not send a queued case that is then deleted', async () => {
   await reconnectAndDrain(device);
 
   expect(await readPracticeCases(scenario)).toEqual([]);
+});
+
+it.each([
+  ['releases', 'are up to date', () => {}, 0],
+  ['retains', 'are disconnected', suspendFirestore, 1],
+])('%s a confirmed save while the listeners %s', async (outcome, condition, prepareFirestore, expectedCount) => {
+  await device.saveDraft(draft);
+  await reconnectAndDrain(device);
+  prepareFirestore(device.services.firebase);
+
+  await expireConfirmedEntries({store: device.store, session: startSession(device.services, scenario.dentist)});
+
+  expect(device.store.getState().confirmedEntries).toHaveLength(expectedCount);
 });
 
 describe('when another device sends the case', () => {

@@ -1,9 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {readCollection, readDocument, updateDocument} from '../../../test/support/adminDocuments';
 import {createScenario, getDateInDays} from '../../../test/support/fixtures';
+import {failNextRequest} from '../../../test/support/requestFailures';
 import {launchDevice, reconnectAndDrain, waitUntilEmpty} from './support/device';
 import {buildDraft, createPickedPhoto, readMedia, readPracticeCases, readUploadStates} from './support/documents';
-import {blockNextSend, createBarrier, dropNextSendResponse, interceptWrite} from './support/faults';
+import {blockNextSend, createBarrier, interceptWrite} from './support/faults';
 
 const PRICE = 12000;
 let scenario, device, draft;
@@ -47,7 +48,7 @@ describe.each([
 
 it('sends once when the acknowledgement is lost', async () => {
   await device.sendCase(draft, PRICE);
-  dropNextSendResponse();
+  failNextRequest('/sendCase', {isDelivered: true});
 
   await reconnectAndDrain(device);
 

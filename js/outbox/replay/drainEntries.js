@@ -1,3 +1,4 @@
+import {retainConfirmedEntry} from '../state/confirmedEntries';
 import {hasEntry, replaceEntry} from '../state/entries';
 import {confirmEntry, recoverEntry, refuseEntry} from '../state/replayUpdates';
 import {replayEntry} from './replayEntry';
@@ -16,10 +17,10 @@ function recordOutcome(store, entry, {refusal, conflictingCase, removedPaths = [
   if (conflictingCase) {
     return store.updateQueue(queue => recoverEntry(queue, entry, conflictingCase));
   }
-  store.setState(({confirmedEntries, sentCaseIds}) => ({
-    confirmedEntries: [...confirmedEntries, {...entry, isAttempted: true, isConfirmed: true}],
-    sentCaseIds: entry.type === 'sendCase' ? [...sentCaseIds, entry.documentId] : sentCaseIds,
-  }));
+  // Firestore reports a message to its listeners as soon as it is written.
+  if (!entry.message) {
+    retainConfirmedEntry(store, entry);
+  }
   return store.updateQueue(queue => confirmEntry(queue, entry, removedPaths));
 }
 

@@ -21,6 +21,11 @@ const queueSchema = z.object({
   notices: z.array(z.looseObject({documentId: z.string()})),
 });
 
+/** Deleting the queue also deletes every key that starts with this key and a colon. */
+export function getOutboxStorageKey(userId) {
+  return `outbox:${userId}`;
+}
+
 export function rejectAsStorageFull(cause) {
   return Promise.reject(new AppError('storage-full', `Writing to device storage failed: ${cause.message}`, {cause}));
 }
@@ -30,7 +35,7 @@ export function rejectAsStorageFull(cause) {
  * used, because it publishes a state before storing it and does not roll back a failed write.
  */
 export function createOutboxStore(storage, userId) {
-  const storageKey = `outbox:${userId}`;
+  const storageKey = getOutboxStorageKey(userId);
   const store = createStore(() => ({queue: EMPTY_QUEUE, confirmedEntries: [], sentCaseIds: [], uploadErrors: {}}));
   let publishedText = null;
   let lastTask = Promise.resolve();

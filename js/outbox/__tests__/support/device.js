@@ -5,6 +5,7 @@ import {createLocalFiles} from '../../../../src/components/LocalFiles';
 import {TEST_PROJECT} from '../../../../test/support/emulators';
 import {signIn} from '../../../account/authentication';
 import {createOutbox} from '../../createOutbox';
+import {createOutboxSession} from '../../outboxSession';
 
 const WAIT_TIMEOUT_MS = 90000;
 const runningDevices = new Set();
@@ -26,6 +27,12 @@ export async function createSignedInServices(account) {
   const services = createServices();
   await signIn(services, account);
   return services;
+}
+
+export function startSession(services, account) {
+  const session = createOutboxSession(services, buildUser(account));
+  session.setConditions({isStarted: true});
+  return session;
 }
 
 /** Wraps service so that its methods have no effect once appProcess has been terminated. */

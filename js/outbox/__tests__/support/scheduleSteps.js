@@ -1,6 +1,7 @@
+import {failNextRequest} from '../../../../test/support/requestFailures';
 import {waitForState} from './device';
 import {buildDraft, createPickedPhoto} from './documents';
-import {dropNextSendResponse, failWrite} from './faults';
+import {failWrite} from './faults';
 
 // A step takes ({scenario, device, model}, {choice, label}). choice selects among candidates, and label is unique in
 // the schedule. A step records in model only what the outbox has accepted.
@@ -87,7 +88,7 @@ export const SYSTEM_STEPS = {
   disconnect: ({device}) => device.setIsOnline(false),
   restartApp: ({device}) => device.restart(),
   failStorageWrite: ({device}, {choice}) => failWrite(device, choice + 1),
-  dropSendResponse: dropNextSendResponse,
+  dropSendResponse: () => failNextRequest('/sendCase', {isDelivered: true}),
 
   toggleMediaFailure({device: {services}}) {
     services.mediaStore.isFailing = !services.mediaStore.isFailing;
