@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {StatusBar, View} from 'react-native';
+import {StatusBar, StyleSheet, View} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ArchArtwork} from '../teeth/ArchArtwork';
@@ -11,8 +11,11 @@ import {OfflineNotice} from './OfflineNotice';
 // Keeps the next field and the main button above the keyboard, as well as the focused field.
 const KEYBOARD_CLEARANCE = 200;
 
-/** A dark header that holds hero, and a panel that holds children: below it, or beside it in the wide layout. */
-export function HeroScreen({hero, children}) {
+/**
+ * A dark header that holds hero, and a panel that holds children: below it, or beside it in the wide layout.
+ * hasLongText moves the artwork aside for a hero that needs most of a phone's width.
+ */
+export function HeroScreen({hero, hasLongText, children}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -27,7 +30,9 @@ export function HeroScreen({hero, children}) {
         contentContainerStyle={styles.content}>
         <View style={[styles.content, isWideLayout && styles.wideContent]}>
           <View style={[styles.hero, isWideLayout && styles.wideHero]}>
-            <ArchArtwork />
+            <View style={[StyleSheet.absoluteFill, hasLongText && !isWideLayout && styles.offsetArtwork]}>
+              <ArchArtwork />
+            </View>
             {hero}
           </View>
           <View style={[styles.panel, isWideLayout ? styles.widePanel : {paddingBottom: insets.bottom}]}>
@@ -46,7 +51,15 @@ const useStyles = createUseStyles(({colors}) => ({
   screen: {flex: 1, backgroundColor: colors.inverseSurface},
   content: {flexGrow: 1},
   wideContent: {flexDirection: 'row', padding: SCREEN_MARGIN},
-  hero: {flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: 28, paddingTop: 12, paddingBottom: 28},
+  hero: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    paddingHorizontal: 28,
+    paddingTop: 12,
+    paddingBottom: 28,
+    overflow: 'hidden',
+  },
+  offsetArtwork: {right: -84, opacity: 0.6},
   wideHero: {flex: 1, paddingHorizontal: 40, paddingBottom: 48},
   panel: {borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet, backgroundColor: colors.surface},
   widePanel: {width: '42%', minWidth: 400, justifyContent: 'center', borderRadius: RADII.sheet},

@@ -21,13 +21,18 @@ export function LockedPaywallScreen({navigation}) {
         <Button label={strings.subscription.continueReadOnly} variant="tonal" onPress={openReadOnly} />
       )}
       <Row gap={0} isWrapping style={styles.links}>
-        <RestoreButton variant="text" />
-        <Button label={strings.profile.title} variant="text" onPress={() => navigation.navigate('Profile')} />
-        <Button label={strings.account.signOut} variant="text" onPress={requestSignOut} />
+        <RestoreButton variant="text" style={styles.link} />
+        <Button
+          label={strings.profile.title}
+          variant="text"
+          style={styles.link}
+          onPress={() => navigation.navigate('Profile')}
+        />
+        <Button label={strings.account.signOut} variant="text" style={styles.link} onPress={requestSignOut} />
       </Row>
       {signOutSheet}
     </Paywall>
   );
 }
 
-const styles = StyleSheet.create({links: {justifyContent: 'center', columnGap: 28}});
+const styles = StyleSheet.create({links: {justifyContent: 'center'}, link: {paddingHorizontal: 12}});

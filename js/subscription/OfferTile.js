@@ -1,9 +1,9 @@
 import {StyleSheet} from 'react-native';
 import {useFormatters, useStrings} from '../strings/LocalizationProvider';
 import {RADII} from '../theme/metrics';
-import {Icon} from '../ui/Icon';
 import {Column, Row} from '../ui/Layout';
 import {Pill} from '../ui/Pill';
+import {RadioMark} from '../ui/RadioMark';
 import {Text} from '../ui/Text';
 import {Tile} from '../ui/Tile';
 import {MONTHS_PER_YEAR} from './getYearlySavingPercent';
@@ -17,12 +17,9 @@ export function OfferTile({offer: {period, price, currency}, savingPercent, ...t
   return (
     <Tile style={styles.tile} {...tileProps}>
       <Row gap={10}>
-        <Icon
-          name={tileProps.isSelected ? 'check-circle' : 'circle-outline'}
-          color={tileProps.isSelected ? 'primary' : 'outline'}
-        />
+        <RadioMark isSelected={tileProps.isSelected} />
         <Column isFlexible>
-          <Row gap={0} isWrapping style={styles.title}>
+          <Row isWrapping>
             <Text variant="subtitle">{texts.periods[period]}</Text>
             {isYearly && savingPercent > 0 && <Pill label={texts.saving(savingPercent)} tone="warning" />}
           </Row>
@@ -47,6 +44,5 @@ export function OfferTile({offer: {period, price, currency}, savingPercent, ...t
 
 const styles = StyleSheet.create({
   tile: {minHeight: OFFER_TILE_HEIGHT, borderRadius: RADII.card},
-  title: {columnGap: 8},
   price: {maxWidth: '50%', alignItems: 'flex-end'},
 });

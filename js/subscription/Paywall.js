@@ -12,7 +12,7 @@ export function Paywall({onClose, children}) {
   const {subscriptionState} = useAccount();
   const isLapsed = subscriptionState === 'lapsed';
   return (
-    <HeroScreen hero={<PaywallHero onBack={onClose} />}>
+    <HeroScreen hero={<PaywallHero onBack={onClose} />} hasLongText>
       {isLapsed && <Text color="onSurfaceVariant">{texts.lapsedMessage}</Text>}
       {subscriptionState === 'active' ? (
         <PlanRow />

@@ -5,6 +5,7 @@ import {useStrings} from '../../strings/LocalizationProvider';
 import {RADII} from '../../theme/metrics';
 import {Icon} from '../../ui/Icon';
 import {Column, Row} from '../../ui/Layout';
+import {RadioMark} from '../../ui/RadioMark';
 import {Text} from '../../ui/Text';
 import {Tile} from '../../ui/Tile';
 
@@ -16,7 +17,7 @@ function RoleTile({accountRole, isSelected, onPress}) {
     <Tile aria-label={roles[accountRole]} isSelected={isSelected} onPress={onPress} style={styles.tile}>
       <Row isSpread>
         <Icon name={ROLE_ICONS[accountRole]} size={28} color="primary" />
-        <Icon name={isSelected ? 'check-circle' : 'circle-outline'} color={isSelected ? 'primary' : 'outline'} />
+        <RadioMark isSelected={isSelected} />
       </Row>
       <Column>
         <Text variant="subtitle">{roles[accountRole]}</Text>

@@ -1,4 +1,4 @@
-import {Icon} from '../Icon';
+import {RadioMark} from '../RadioMark';
 import {ListRow} from './ListRow';
 
 /** A ListRow that is one choice of a radio group. */
@@ -8,13 +8,7 @@ export function OptionRow({isSelected, ...rowProps}) {
       role="radio"
       aria-checked={isSelected}
       hasChevron={false}
-      trailing={
-        <Icon
-          name={isSelected ? 'check-circle' : 'circle-outline'}
-          size={24}
-          color={isSelected ? 'primary' : 'outline'}
-        />
-      }
+      trailing={<RadioMark isSelected={isSelected} />}
       {...rowProps}
     />
   );
