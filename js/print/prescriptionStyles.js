@@ -7,7 +7,7 @@ export const PRESCRIPTION_STYLES = `
 @page {margin: 36pt}
 * {box-sizing: border-box; margin: 0}
 html {color: ${onSurface}; font: 9.5pt/1.35 -apple-system, Roboto, 'Segoe UI', Helvetica, Arial, sans-serif}
-body {overflow-wrap: anywhere}
+body {overflow-wrap: anywhere; -webkit-text-size-adjust: 100%}
 h1 {color: ${primary}; font-size: 11pt}
 h2, dt {color: ${onSurfaceVariant}; font-size: 8pt; font-weight: 400}
 h2 {margin-bottom: 3pt; font-weight: 700; letter-spacing: 0.4pt; text-transform: uppercase; break-after: avoid}
@@ -22,7 +22,8 @@ section {margin-top: 12pt}
 header {padding-bottom: 8pt; border-bottom: 2pt solid ${primary}; align-items: flex-start}
 .reference {text-align: right; white-space: nowrap}
 .reference .status {font-size: 11pt}
-.facts {flex-wrap: wrap; gap: 6pt 28pt; padding: 7pt 10pt; border: 0.75pt solid ${fieldOutline}; border-radius: 6pt}
+.facts, .enclosures {flex-wrap: wrap; gap: 6pt 28pt; break-inside: avoid}
+.facts {padding: 7pt 10pt; border: 0.75pt solid ${fieldOutline}; border-radius: 6pt}
 .facts dd {font-size: 11pt; font-weight: 700}
 
 .chart {float: right; width: 190pt; margin-left: 18pt; text-align: center}
@@ -33,7 +34,7 @@ header {padding-bottom: 8pt; border-bottom: 2pt solid ${primary}; align-items: f
 .details {display: grid; grid-template-columns: repeat(auto-fill, minmax(90pt, 1fr)); gap: 3pt 10pt; margin-top: 4pt}
 .details .materialDetail {grid-column: 1 / -1; order: 1}
 
-footer {clear: both; padding-top: 26pt; break-inside: avoid}
+footer {clear: both; padding-top: 22pt; break-inside: avoid}
 .blank {margin-top: 14pt; padding-top: 2pt; border-top: 0.75pt solid ${onSurface}; font-size: 8pt}
 .date {width: 90pt}
 `;

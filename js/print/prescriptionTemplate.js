@@ -75,12 +75,16 @@ export const PRESCRIPTION_TEMPLATE = `<!doctype html>
   </section>
   {{/amendments.length}}
 
-  {{#remarks}}
+  {{#notes}}
   <section>
-    <h2>{{label}}</h2>
-    <p class="multiline">{{value}}</p>
+    <h2>{{labels.notes}}</h2>
+    <p class="multiline">{{notes}}</p>
   </section>
-  {{/remarks}}
+  {{/notes}}
+
+  <section class="row enclosures">
+    {{#enclosures}}<div><h2>{{label}}</h2><p>{{value}}</p></div>{{/enclosures}}
+  </section>
 
   <footer class="row">
     <div class="grow">

@@ -1,6 +1,6 @@
 import Mustache from 'mustache';
 import {describeAmendment} from '../cases/detail/amendments/describeAmendment';
-import {describeRemarks, formatPatientDetails, formatRemakeReason} from '../cases/detail/describePrescription';
+import {describeEnclosures, formatPatientDetails, formatRemakeReason} from '../cases/detail/describePrescription';
 import {describeDetails, formatShade} from '../restorations/describeLine';
 import {renderChartSvg} from '../teeth/renderChartSvg';
 import {joinDetails} from '../utilities/joinDetails';
@@ -53,10 +53,10 @@ function describePrintedAmendment(amendment, {strings, formatters, toothFormatte
 /** Renders a sent case as a printable page without amounts. context is {strings, formatters, toothFormatters}. */
 export function renderPrescriptionHtml({labCase, lines, amendments, practice, lab}, context) {
   const {strings, formatters, toothFormatters} = context;
-  const {caseNumber, patientName, dentistName} = labCase;
+  const {caseNumber, patientName, dentistName, notes} = labCase;
   return Mustache.render(PRESCRIPTION_TEMPLATE, {
     locale: formatters.locale,
-    labels: {...strings.print, shade: strings.restorations.fields.shade},
+    labels: {...strings.print, notes: strings.caseDetail.notes, shade: strings.restorations.fields.shade},
     caseNumber,
     caseTitle: strings.caseDetail.title(caseNumber),
     status: strings.cases.statuses[labCase.status],
@@ -71,7 +71,8 @@ export function renderPrescriptionHtml({labCase, lines, amendments, practice, la
     chartSvg: renderChartSvg({lines, notation: toothFormatters.notation, strings}),
     lines: lines.map(line => describePrintedLine(line, context)),
     amendments: amendments.map(amendment => describePrintedAmendment(amendment, context)),
-    remarks: describeRemarks(labCase, strings),
+    notes,
+    enclosures: describeEnclosures(labCase, strings),
     dentistName,
     sentAt: formatInstant(labCase.sentAt, formatters),
   });

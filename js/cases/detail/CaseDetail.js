@@ -18,7 +18,10 @@ export function CaseDetail({labCase}) {
   const [isWidePane, setIsWidePane] = useState(isWideLayout);
   const Layout = isWidePane ? TwoColumnLayout : OneColumnLayout;
   return (
-    <Column isFlexible onLayout={({nativeEvent}) => setIsWidePane(nativeEvent.layout.width >= TWO_COLUMN_MIN_WIDTH)}>
+    <Column
+      testID="case-detail-pane"
+      isFlexible
+      onLayout={({nativeEvent}) => setIsWidePane(nativeEvent.layout.width >= TWO_COLUMN_MIN_WIDTH)}>
       <Layout labCase={labCase} queries={queries} actions={actions} onPrint={() => openSheet('print')} />
       {sheet}
     </Column>

@@ -8,12 +8,12 @@ function addUnitPrice(line, casePrice) {
   return {...line, unitPriceSnapshot: priceLine?.unitPriceSnapshot};
 }
 
-/** Shows the case's line summaries until lines have loaded, and amounts only with casePrice. */
-export function CaseLines({labCase, lines = labCase.lineSummaries, casePrice}) {
+/** The case's line summaries, which need no further read. Amounts appear only with casePrice. */
+export function CaseLines({labCase, casePrice}) {
   const canAmend = useAccount().role === 'dentist' && OPEN_STATUSES.includes(labCase.status);
   return (
     <LinesCard
-      lines={lines.map(line => addUnitPrice(line, casePrice))}
+      lines={labCase.lineSummaries.map(line => addUnitPrice(line, casePrice))}
       currency={casePrice?.currency}
       renderLineAction={line => canAmend && <AmendLineButton caseId={labCase.id} line={line} />}
     />

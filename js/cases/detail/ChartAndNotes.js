@@ -2,13 +2,14 @@ import {StyleSheet} from 'react-native';
 import {useStrings} from '../../strings/LocalizationProvider';
 import {ToothChart} from '../../teeth/ToothChart';
 import {Card} from '../../ui/Card';
-import {describeRemarks, formatPatientDetails} from './describePrescription';
+import {describeEnclosures, formatPatientDetails} from './describePrescription';
 import {LabeledValue} from './LabeledValue';
 
 export function ChartAndNotes({labCase}) {
   const strings = useStrings();
   const fields = [
-    ...describeRemarks(labCase, strings),
+    {label: strings.caseDetail.notes, value: labCase.notes},
+    ...describeEnclosures(labCase, strings),
     {label: strings.caseDetail.patient, value: formatPatientDetails(labCase, strings)},
   ].filter(({value}) => value);
   return (

@@ -3,6 +3,7 @@ import {combineQueries} from '../../services/queries/combineQueries';
 import {AmendmentBanner} from './amendments/AmendmentBanner';
 import {CaseLines} from './CaseLines';
 import {IncompleteCaseState} from './IncompleteCaseState';
+import {LineDetailsCard} from './LineDetailsCard';
 import {RemakeLinks} from './RemakeLinks';
 import {SummaryCard} from './summary/SummaryCard';
 import {Timeline} from './timeline/Timeline';
@@ -15,11 +16,12 @@ export function MainSections({labCase, queries, heading}) {
       <AmendmentBanner labCase={labCase} amendments={amendments.data} />
       <SummaryCard labCase={labCase} organizations={[practice.data, lab.data]} heading={heading} />
       <RemakeLinks labCase={labCase} />
-      <CaseLines labCase={labCase} lines={lines.data} casePrice={price?.data} />
+      <CaseLines labCase={labCase} casePrice={price?.data} />
       {photos.data && <PhotoGrid photos={photos.data} aspectRatio={3 / 2} />}
       {statusEvents.data && amendments.data && (
         <Timeline labCase={labCase} statusEvents={statusEvents.data} amendments={amendments.data} />
       )}
+      {lines.data && <LineDetailsCard lines={lines.data} />}
       <IncompleteCaseState query={combineQueries(queries)} />
     </>
   );

@@ -12,11 +12,10 @@ export function formatRemakeReason({reason}, strings) {
   return strings.restorations.detailSummary(strings.caseDetail.reason, strings.restorations.remakeReasons[reason]);
 }
 
-/** Returns [{label, value}] for the notes and what was sent along. Enclosures always state their disinfection. */
-export function describeRemarks({notes, enclosures, scanReference, disinfected}, strings) {
+/** Returns [{label, value}] for what was sent with the prescription. Enclosures always state their disinfection. */
+export function describeEnclosures({enclosures, scanReference, disinfected}, strings) {
   const labels = strings.caseDetail;
   return [
-    {label: labels.notes, value: notes},
     {label: labels.enclosures, value: enclosures.map(name => strings.restorations.enclosures[name]).join(', ')},
     {label: labels.disinfected, value: disinfected ? labels.yes : enclosures.length > 0 && labels.notConfirmed},
     {label: labels.scanReference, value: scanReference},

@@ -31,6 +31,8 @@ export function ScrollContent({hasFloatingAction, style, children}) {
   return (
     <KeyboardAwareScrollView
       ref={scrollViewRef}
+      // Without it, content that has no control cannot be scrolled by keyboard.
+      tabIndex={0}
       bottomOffset={FOOTER_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}>

@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import {useAccount} from '../../../account/AccountProvider';
 import {Column, Row} from '../../../ui/Layout';
 import {Text} from '../../../ui/Text';
@@ -8,12 +9,10 @@ export function PatientHeading({labCase}) {
   const {side} = useAccount();
   return (
     <Column gap={2}>
-      <Row>
-        <Column isFlexible>
-          <Text role="heading" aria-level={2} variant="title">
-            {labCase.patientName}
-          </Text>
-        </Column>
+      <Row gap={4} isSpread isWrapping>
+        <Text role="heading" aria-level={2} variant="title" style={styles.name}>
+          {labCase.patientName}
+        </Text>
         <StatusPill status={labCase.status} />
       </Row>
       <Text variant="caption" color="onSurfaceVariant">
@@ -22,3 +21,5 @@ export function PatientHeading({labCase}) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({name: {flexShrink: 1}});

@@ -1,0 +1,33 @@
+import {randomUUID} from 'node:crypto';
+import {screen, waitFor} from '@testing-library/react-native';
+import {callAs} from './clients';
+import {pressButton} from './interactions';
+import {launchApp} from './phoneApp';
+
+/** Waits for the timeline entry whose text matches name. */
+export function findTimelineEntry(name, view = screen) {
+  return view.findByRole('listitem', {name});
+}
+
+export async function waitForCaseToLoad(view = screen) {
+  await findTimelineEntry('Sent', view);
+  await waitFor(() => expect(view.queryAllByRole('progressbar', {name: 'Loading'}).length).toBe(0));
+}
+
+/** Launches account's app on the Case Detail of labCase, and waits until all of it has loaded. */
+export async function openCaseDetail(account, labCase) {
+  const app = await launchApp({account, path: `cases/${labCase.id}`});
+  await waitForCaseToLoad(app.view);
+  return app;
+}
+
+/** Launches the app of a lapsed account at path, and passes the Paywall. */
+export async function launchReadOnlyApp(account, path) {
+  await launchApp({account, path});
+  await pressButton('Continue read-only');
+}
+
+export function amendFirstLine(dentist, labCase, lineUpdates) {
+  const lineId = labCase.lineSummaries[0].id;
+  return callAs(dentist, 'amendCase', {caseId: labCase.id, requestId: randomUUID(), lineId, lineUpdates});
+}
