@@ -1,24 +1,30 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useStrings} from '../strings/LocalizationProvider';
 import {useIsWideLayout} from '../theme/useIsWideLayout';
 import {BrandMark} from '../ui/BrandMark';
-import {Column} from '../ui/Layout';
+import {Column, Row} from '../ui/Layout';
 import {Text} from '../ui/Text';
 import {HeroScreen} from './HeroScreen';
+
+// In a shorter window the mark moves beside the name, so that every action is in view.
+const MIN_STACKED_LOGO_WINDOW_HEIGHT = 660;
 
 function BrandHero() {
   const strings = useStrings();
   const isWideLayout = useIsWideLayout();
+  const Logo = useWindowDimensions().height < MIN_STACKED_LOGO_WINDOW_HEIGHT ? Row : Column;
   return (
     <Column gap={8}>
-      <BrandMark size={isWideLayout ? 76 : 60} />
-      <Text
-        variant="display"
-        color="inverseOnSurface"
-        allowFontScaling={false}
-        style={isWideLayout ? styles.wideName : styles.name}>
-        {strings.common.appName}
-      </Text>
+      <Logo gap={10}>
+        <BrandMark size={isWideLayout ? 76 : 60} />
+        <Text
+          variant="display"
+          color="inverseOnSurface"
+          allowFontScaling={false}
+          style={isWideLayout ? styles.wideName : styles.name}>
+          {strings.common.appName}
+        </Text>
+      </Logo>
       <Text
         color="inverseOnSurfaceVariant"
         maxFontSizeMultiplier={1.4}

@@ -1,6 +1,5 @@
 import {createStackNavigator} from '@react-navigation/stack';
 import {useMemo} from 'react';
-import {StyleSheet} from 'react-native';
 import {OfflineNotice} from '../account/OfflineNotice';
 import {ScreenBannerContext} from '../ui/screen/Screen';
 import {buildGateLinking} from './linking';
@@ -15,7 +14,7 @@ export function GateNavigator({routes}) {
   const linking = useMemo(() => buildGateLinking(routes), [routes]);
   return (
     <NavigationRoot routes={routes} linking={linking}>
-      <ScreenBannerContext value={<OfflineNotice style={styles.banner} />}>
+      <ScreenBannerContext value={<OfflineNotice />}>
         <Stack.Navigator screenOptions={screenOptions} screenLayout={renderScreenBoundary}>
           {routes.map(({name, component}) => (
             <Stack.Screen key={name} name={name} component={component} />
@@ -25,5 +24,3 @@ export function GateNavigator({routes}) {
     </NavigationRoot>
   );
 }
-
-const styles = StyleSheet.create({banner: {marginBottom: 8}});

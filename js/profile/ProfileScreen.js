@@ -1,17 +1,17 @@
 import {useAccount} from '../account/AccountProvider';
 import {useStrings} from '../strings/LocalizationProvider';
-import {Screen} from '../ui/screen/Screen';
 import {StackHeader} from '../ui/screen/StackHeader';
 import {TabHeader} from '../ui/screen/TabHeader';
 import {ProfileContent} from './ProfileContent';
+import {ProfileFrame} from './ProfileFrame';
 
 export function ProfileScreen() {
   const strings = useStrings();
   const {organization} = useAccount();
   return (
-    <Screen header={<TabHeader overline={organization.name} title={strings.profile.title} />}>
+    <ProfileFrame header={<TabHeader overline={organization.name} title={strings.profile.title} />}>
       <ProfileContent />
-    </Screen>
+    </ProfileFrame>
   );
 }
 
@@ -19,8 +19,8 @@ export function ProfileScreen() {
 export function LockedProfileScreen() {
   const strings = useStrings();
   return (
-    <Screen header={<StackHeader title={strings.profile.title} />}>
+    <ProfileFrame header={<StackHeader title={strings.profile.title} />}>
       <ProfileContent />
-    </Screen>
+    </ProfileFrame>
   );
 }

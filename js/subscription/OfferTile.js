@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useFormatters, useStrings} from '../strings/LocalizationProvider';
 import {RADII} from '../theme/metrics';
 import {Column, Row} from '../ui/Layout';
@@ -19,30 +19,34 @@ export function OfferTile({offer: {period, price, currency}, savingPercent, ...t
       <Row gap={10}>
         <RadioMark isSelected={tileProps.isSelected} />
         <Column isFlexible>
-          <Row isWrapping>
+          <Row isSpread isWrapping>
             <Text variant="subtitle">{texts.periods[period]}</Text>
-            {isYearly && savingPercent > 0 && <Pill label={texts.saving(savingPercent)} tone="warning" />}
+            <Text variant="subtitle" isTabular>
+              {formatPrice(price, currency)}
+            </Text>
           </Row>
-          <Text variant="caption" color="onSurfaceVariant">
-            {isYearly
-              ? texts.monthlyEquivalent(formatPrice(Math.ceil(price / MONTHS_PER_YEAR), currency))
-              : texts.cancelAnyTime}
-          </Text>
-        </Column>
-        <Column style={styles.price}>
-          <Text variant="subtitle" isTabular>
-            {formatPrice(price, currency)}
-          </Text>
-          <Text variant="caption" color="onSurfaceVariant">
-            {texts.perPeriod[period]}
-          </Text>
+          <Row isSpread isWrapping>
+            <Text variant="caption" color="onSurfaceVariant">
+              {isYearly
+                ? texts.monthlyEquivalent(formatPrice(Math.ceil(price / MONTHS_PER_YEAR), currency))
+                : texts.cancelAnyTime}
+            </Text>
+            <Text variant="caption" color="onSurfaceVariant">
+              {texts.perPeriod[period]}
+            </Text>
+          </Row>
         </Column>
       </Row>
+      {isYearly && savingPercent > 0 && (
+        <View style={styles.saving}>
+          <Pill label={texts.saving(savingPercent)} tone="warning" />
+        </View>
+      )}
     </Tile>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: {minHeight: OFFER_TILE_HEIGHT, borderRadius: RADII.card},
-  price: {maxWidth: '50%', alignItems: 'flex-end'},
+  tile: {minHeight: OFFER_TILE_HEIGHT, paddingVertical: 13, borderRadius: RADII.card},
+  saving: {position: 'absolute', top: -13, right: 12},
 });

@@ -1,5 +1,6 @@
 import {useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {useIsOnline} from '../services/ConnectivityProvider';
 import {useServices} from '../services/ServicesProvider';
 import {useStrings} from '../strings/LocalizationProvider';
@@ -20,7 +21,7 @@ function OfferPicker({offers, purchaseLabel, onPurchased}) {
   const purchaseAction = useAction(purchaseSubscription, {onSuccess: onPurchased});
   return (
     <>
-      <Column role="radiogroup" aria-label={texts.choosePlan} gap={10}>
+      <Column role="radiogroup" aria-label={texts.choosePlan} gap={10} style={styles.offers}>
         {sortedOffers.map(offer => (
           <OfferTile
             key={offer.productId}
@@ -81,3 +82,6 @@ export function Offers(pickerProps) {
     )
   );
 }
+
+// The margin leaves room for the saving label, which overlaps the first tile's top edge.
+const styles = StyleSheet.create({offers: {marginTop: 8}});

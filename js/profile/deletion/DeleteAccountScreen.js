@@ -3,9 +3,9 @@ import {useOpenCases} from '../../cases/useOpenCases';
 import {useStrings} from '../../strings/LocalizationProvider';
 import {Button} from '../../ui/Button';
 import {QueryState} from '../../ui/QueryState';
-import {Screen} from '../../ui/screen/Screen';
 import {ScrollContent} from '../../ui/screen/ScrollContent';
 import {StackHeader} from '../../ui/screen/StackHeader';
+import {ProfileFrame} from '../ProfileFrame';
 import {DeleteAccountSheet} from './DeleteAccountSheet';
 import {DeletionEffects} from './DeletionEffects';
 import {OpenCasesWarning} from './OpenCasesWarning';
@@ -15,7 +15,7 @@ export function DeleteAccountScreen() {
   const openCasesQuery = useOpenCases();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <Screen
+    <ProfileFrame
       header={<StackHeader title={strings.profile.deleteAccount} />}
       footer={
         <Button
@@ -34,6 +34,6 @@ export function DeleteAccountScreen() {
         )}
       </QueryState>
       {isConfirming && <DeleteAccountSheet onClose={() => setIsConfirming(false)} />}
-    </Screen>
+    </ProfileFrame>
   );
 }

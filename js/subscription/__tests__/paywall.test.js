@@ -33,7 +33,7 @@ describe('an account that never subscribed', () => {
 
     const [yearlyOffer, monthlyOffer] = await screen.findAllByRole('radio');
 
-    expect(yearlyOffer).toHaveTextContent(/Save 16%.*\$24\.17 a month.*\$290\.00/);
+    expect(yearlyOffer).toHaveTextContent(/\$290\.00.*\$24\.17 a month.*Save 16%/);
     expect(monthlyOffer).toHaveTextContent(/\$29\.00/);
   });
 
