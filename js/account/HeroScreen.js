@@ -6,6 +6,7 @@ import {ArchArtwork} from '../teeth/ArchArtwork';
 import {createUseStyles} from '../theme/createUseStyles';
 import {RADII, SCREEN_MARGIN} from '../theme/metrics';
 import {useIsWideLayout} from '../theme/useIsWideLayout';
+import {ToastHost} from '../ui/toast/ToastHost';
 import {OfflineNotice} from './OfflineNotice';
 
 // Keeps the next field and the main button above the keyboard, as well as the focused field.
@@ -30,7 +31,8 @@ export function HeroScreen({hero, hasLongText, children}) {
         contentContainerStyle={styles.content}>
         <View style={[styles.content, isWideLayout && styles.wideContent]}>
           <View style={[styles.hero, isWideLayout && styles.wideHero]}>
-            <View style={[StyleSheet.absoluteFill, hasLongText && !isWideLayout && styles.offsetArtwork]}>
+            <View
+              style={isWideLayout ? StyleSheet.absoluteFill : [styles.artwork, hasLongText && styles.offsetArtwork]}>
               <ArchArtwork />
             </View>
             {hero}
@@ -43,6 +45,8 @@ export function HeroScreen({hero, hasLongText, children}) {
           </View>
         </View>
       </KeyboardAwareScrollView>
+      {/* At the bottom, a toast would cover the panel's main button. */}
+      {isFocused && <ToastHost edge="top" />}
     </View>
   );
 }
@@ -59,7 +63,8 @@ const useStyles = createUseStyles(({colors}) => ({
     paddingBottom: 28,
     overflow: 'hidden',
   },
-  offsetArtwork: {right: -84, opacity: 0.6},
+  artwork: {position: 'absolute', left: 0, right: 0, bottom: 0, height: '100%', maxHeight: 410},
+  offsetArtwork: {right: -56, opacity: 0.6},
   wideHero: {flex: 1, paddingHorizontal: 40, paddingBottom: 48},
   panel: {borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet, backgroundColor: colors.surface},
   widePanel: {width: '42%', minWidth: 400, justifyContent: 'center', borderRadius: RADII.sheet},

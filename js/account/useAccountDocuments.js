@@ -4,6 +4,7 @@ import {useLiveQuery} from '../services/queries/useLiveQuery';
 import {useServices} from '../services/ServicesProvider';
 import {getOrganizationQuery, getSubscriptionQuery, getUserQuery} from './accountQueries';
 import {refreshClaims, reloadLogin} from './authentication';
+import {useIsDeletingAccount} from './session/SessionProvider';
 
 const CLAIMS_POLL_INTERVAL_MS = 5000;
 
@@ -20,10 +21,11 @@ function getMembership(identity, user) {
  */
 function useClaimsRefresh(identity, user) {
   const services = useServices();
+  const isDeletingAccount = useIsDeletingAccount();
   useQuery({
     queryKey: ['claims', user?.orgId],
     queryFn: () => reloadLogin(services).then(() => refreshClaims(services)),
-    enabled: user !== undefined && (user?.orgId ?? null) !== identity.orgId,
+    enabled: !isDeletingAccount && user !== undefined && (user?.orgId ?? null) !== identity.orgId,
     refetchInterval: CLAIMS_POLL_INTERVAL_MS,
   });
 }
