@@ -1,5 +1,7 @@
 import {deleteApp, getApps} from 'firebase/app';
 
+jest.mock('@grpc/grpc-js', () => require('./grpcTransport'));
+
 // Node's fetch pool outlives each test file. Synchronous Babel transforms block the event loop beyond the
 // emulators' 5 s keep-alive timeout, so a reused socket fails with auth/network-request-failed.
 const nodeFetch = global.fetch;
