@@ -1,25 +1,16 @@
 import {Avatar} from '../ui/Avatar';
-import {Icon} from '../ui/Icon';
-import {ListRow} from '../ui/lists/ListRow';
+import {OptionRow} from '../ui/lists/OptionRow';
 import {Spinner} from '../ui/Spinner';
 
-/** A radio row. An icon replaces the avatar of an option that is not a person. */
-export function AssigneeOption({name, workload, isSelected, isBusy, ...rowProps}) {
-  const radioIcon = isSelected ? (
-    <Icon name="check-circle" color="primary" />
-  ) : (
-    <Icon name="circle-outline" color="outline" />
-  );
+/** An OptionRow for a person. Its icon prop replaces the avatar. */
+export function AssigneeOption({name, workload, isBusy, ...rowProps}) {
   return (
-    <ListRow
-      role="radio"
-      aria-checked={isSelected}
+    <OptionRow
       aria-busy={isBusy}
       leading={<Avatar name={name} />}
       title={name}
       subtitle={workload}
-      trailing={isBusy ? <Spinner /> : radioIcon}
-      hasChevron={false}
+      {...(isBusy && {trailing: <Spinner />})}
       {...rowProps}
     />
   );

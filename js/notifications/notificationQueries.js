@@ -1,3 +1,5 @@
+export const UNREAD_LISTENER_LIMIT = 5;
+
 const PAGE_SIZE = 30;
 
 export function getNotificationsPath(userId) {
@@ -12,11 +14,7 @@ export function getNotificationsQuery(userId) {
   return getNewestFirstQuery(userId, {limit: PAGE_SIZE, isPersisted: true});
 }
 
-export function getUnreadNotificationsQuery(userId, limit) {
-  return getNewestFirstQuery(userId, {filters: [['readAt', '==', null]], limit, isPersisted: true});
-}
-
 /** It is not persisted, so that its first result is what the server held when the app opened. */
-export function getLatestNotificationQuery(userId) {
-  return getNewestFirstQuery(userId, {limit: 1});
+export function getUnreadNotificationsQuery(userId, limit = UNREAD_LISTENER_LIMIT) {
+  return getNewestFirstQuery(userId, {filters: [['readAt', '==', null]], limit});
 }

@@ -1,12 +1,12 @@
 import {useCallback, useState} from 'react';
 import {useAccount} from '../account/AccountProvider';
 import {useLiveQuery} from '../services/queries/useLiveQuery';
-import {getLatestNotificationQuery} from './notificationQueries';
+import {getUnreadNotificationsQuery} from './notificationQueries';
 
-/** Returns {notification, dismiss}. notification is the newest one if it arrived after the app opened, or else null. */
+/** Returns {notification, dismiss}. notification is the newest unread one that arrived since the start, or null. */
 export function useIncomingNotification() {
   const {userId} = useAccount();
-  const {data: notifications} = useLiveQuery(getLatestNotificationQuery(userId));
+  const {data: notifications} = useLiveQuery(getUnreadNotificationsQuery(userId));
   const latestNotification = notifications?.[0];
   const latestCreatedAt = latestNotification?.createdAt ?? 0;
   // The baseline is a server time, because the device's clock may be wrong.

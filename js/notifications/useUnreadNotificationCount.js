@@ -4,11 +4,10 @@ import {useIsOnline} from '../services/ConnectivityProvider';
 import {fetchCount} from '../services/queries/fetchQuery';
 import {useLiveQuery} from '../services/queries/useLiveQuery';
 import {useServices} from '../services/ServicesProvider';
-import {getUnreadNotificationsQuery} from './notificationQueries';
+import {getUnreadNotificationsQuery, UNREAD_LISTENER_LIMIT} from './notificationQueries';
 
 export const UNREAD_COUNT_QUERY_KEY = ['unreadNotificationCount'];
 
-const LISTENER_LIMIT = 5;
 // Firestore bills one read for a count of up to 1,000 documents.
 const COUNT_LIMIT = 1000;
 
@@ -17,9 +16,9 @@ export function useUnreadNotificationCount() {
   const {firebase} = useServices();
   const {userId} = useAccount();
   const isOnline = useIsOnline();
-  const {data: newestUnread = []} = useLiveQuery(getUnreadNotificationsQuery(userId, LISTENER_LIMIT));
-  const isTruncated = newestUnread.length === LISTENER_LIMIT;
-  const {data: serverCount = LISTENER_LIMIT} = useQuery({
+  const {data: newestUnread = []} = useLiveQuery(getUnreadNotificationsQuery(userId));
+  const isTruncated = newestUnread.length === UNREAD_LISTENER_LIMIT;
+  const {data: serverCount = UNREAD_LISTENER_LIMIT} = useQuery({
     queryKey: [...UNREAD_COUNT_QUERY_KEY, newestUnread.map(({id}) => id)],
     queryFn: () => fetchCount(firebase, getUnreadNotificationsQuery(userId, COUNT_LIMIT)),
     enabled: isTruncated && isOnline,

@@ -31,3 +31,7 @@ export async function createCase(scenario, overrides = {}) {
 export function getAssigneeFields(employee) {
   return {assigneeId: employee.userId, assigneeName: employee.displayName};
 }
+
+export function createCases(scenario, caseCount, overrides) {
+  return Promise.all(Array.from({length: caseCount}, () => createCase(scenario, overrides)));
+}

@@ -46,7 +46,7 @@ export function CaseSummary({labCase, today, isPatientHidden, ...touchableProps}
       <ArchThumbnail teeth={labCase.teeth} />
       <Column isFlexible>
         <Row isWrapping style={styles.line}>
-          <Row gap={6} style={styles.lineStart}>
+          <Row gap={6} style={styles.heading}>
             <Text variant="subtitle" numberOfLines={2} style={styles.title}>
               {title}
             </Text>
@@ -58,7 +58,7 @@ export function CaseSummary({labCase, today, isPatientHidden, ...touchableProps}
           {work}
         </Text>
         <Row isWrapping style={styles.line}>
-          <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} style={styles.lineStart}>
+          <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} style={styles.reference}>
             {reference}
           </Text>
           {dueLabel && (
@@ -82,8 +82,9 @@ export function CaseSummary({labCase, today, isPatientHidden, ...touchableProps}
 const styles = StyleSheet.create({
   summary: {flexDirection: 'row', alignItems: 'flex-start', gap: 12, padding: 12, borderRadius: RADII.card},
   line: {rowGap: 0},
-  // With large text, the end of a line wraps instead of leaving its start less than this width.
-  lineStart: {flexGrow: 1, flexShrink: 1, flexBasis: 88, minWidth: 0},
+  // On a narrow screen or with large text, the status or date wraps instead of leaving these less than flexBasis.
+  heading: {flexGrow: 1, flexShrink: 1, flexBasis: 88, minWidth: 0},
+  reference: {flexGrow: 1, flexShrink: 1, flexBasis: 132, minWidth: 0},
   title: {flexShrink: 1},
   work: {fontSize: 14},
   marks: {marginTop: 6},

@@ -32,7 +32,7 @@ export const home = {
   caseAccepted: caseNumber => `Le cas ${caseNumber} est en fabrication.`,
   counters: {
     new: 'Nouveaux',
-    dueSoon: 'Sous 2 jours',
+    dueSoon: 'Sous 2\u00a0jours',
     overdue: 'En retard',
   },
   filterByAssignee: 'Filtrer par employé',
