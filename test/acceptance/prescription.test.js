@@ -3,7 +3,7 @@ import {setIsConnected} from '../nativeModules/netInfo';
 import {openCaseDetail, waitForCaseToLoad} from '../support/caseDetail';
 import {createScenario, createServiceItem} from '../support/fixtures';
 import {enterText, pressButton, pressControl} from '../support/interactions';
-import {launchApp} from '../support/phoneApp';
+import {launchApp, terminateApp} from '../support/phoneApp';
 import {takePhoto} from '../support/photos';
 import {
   findStep,
@@ -14,6 +14,7 @@ import {
   startCrownPrescription,
   startPrescription,
   waitForSentCase,
+  waitForUploadedPhotos,
 } from '../support/prescriptionForm';
 
 let scenario;
@@ -39,7 +40,7 @@ it('acceptance check 3: a line without a shade blocks Send and flags the shade',
 
 it('acceptance check 4: lines of 1 × 12000 and 2 × 8000 total 28000, are Sent, and reach the inbox', async () => {
   await createServiceItem(scenario.labOwner, {name: 'Pressed veneer', restorationType: 'veneer', unitPrice: 8000});
-  await startPrescription(scenario);
+  const dentistApp = await startPrescription(scenario);
   await selectTeeth([11, 21, 36]);
   await pressButton('Separate some teeth');
   await pressControl('checkbox', '36');
@@ -51,27 +52,30 @@ it('acceptance check 4: lines of 1 × 12000 and 2 × 8000 total 28000, are Sent,
   await waitForCaseToLoad();
   expect(await screen.findByText('$280.00')).toBeOnTheScreen();
   expect(await waitForSentCase(scenario.dentist)).toMatchObject({totalPrice: 28000, teeth: [11, 21, 36]});
+  await terminateApp(dentistApp);
   await launchApp({account: scenario.labOwner});
   expect(await screen.findByText('Maria Santos')).toBeOnTheScreen();
 });
 
 it('acceptance check 8: editing an item’s price leaves the total of a sent case unchanged', async () => {
-  await startCrownPrescription(scenario);
+  const dentistApp = await startCrownPrescription(scenario);
   await reviewAndSend();
   const labCase = await waitForSentCase(scenario.dentist);
-  await launchApp({account: scenario.labOwner, path: `catalogue/${scenario.crown.id}`});
+  await terminateApp(dentistApp);
+  const labApp = await launchApp({account: scenario.labOwner, path: `catalogue/${scenario.crown.id}`});
 
   await enterText('Price (USD)', '150');
   await pressButton('Save');
 
   await screen.findByText('$150.00');
+  await terminateApp(labApp);
   await openCaseDetail(scenario.dentist, labCase);
   expect(await screen.findAllByText('$120.00')).toHaveLength(2);
   expect(await waitForSentCase(scenario.dentist)).toMatchObject({totalPrice: 12000});
 });
 
 it('acceptance check 9: a case with 3 photos sent in airplane mode waits, and arrives after reconnecting', async () => {
-  await startCrownPrescription(scenario);
+  const dentistApp = await startCrownPrescription(scenario);
   await pressButton('Next');
   setIsConnected(false);
   await takePhoto();
@@ -82,7 +86,10 @@ it('acceptance check 9: a case with 3 photos sent in airplane mode waits, and ar
 
   setIsConnected(true);
 
-  await openCaseDetail(scenario.labOwner, await waitForSentCase(scenario.dentist));
+  const labCase = await waitForSentCase(scenario.dentist);
+  await waitForUploadedPhotos(labCase, 3);
+  await terminateApp(dentistApp);
+  await openCaseDetail(scenario.labOwner, labCase);
   expect(await screen.findByRole('button', {name: 'Photo 1 of 3'})).toBeOnTheScreen();
   expect(await screen.findByRole('button', {name: 'Photo 2 of 3'})).toBeOnTheScreen();
   expect(await screen.findByRole('button', {name: 'Photo 3 of 3'})).toBeOnTheScreen();

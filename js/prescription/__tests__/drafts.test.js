@@ -6,7 +6,7 @@ import {lapseSubscription} from '../../../test/support/accounts';
 import {updateDocument} from '../../../test/support/adminDocuments';
 import {createScenario} from '../../../test/support/fixtures';
 import {enterText, pressButton} from '../../../test/support/interactions';
-import {launchApp, restartApp} from '../../../test/support/phoneApp';
+import {launchApp, restartApp, terminateApp} from '../../../test/support/phoneApp';
 import {pickPhotos} from '../../../test/support/photos';
 import {
   findStep,
@@ -143,10 +143,11 @@ describe('a stored draft', () => {
   });
 
   it('is sent with its photos from another device', async () => {
-    await startCrownPrescription(scenario);
+    const app = await startCrownPrescription(scenario);
     await pressButton('Next');
     await pickPhotos(1);
     const draft = await waitForOnlyCase(scenario.dentist, {...CROWN_DRAFT, draftPhotos: [{uploadState: 'uploaded'}]});
+    await terminateApp(app);
     await launchApp({account: scenario.dentist, path: `prescriptions/${draft.id}`});
 
     await pressButton('Send');

@@ -148,6 +148,18 @@ describe('teeth and lines', () => {
     expect(screen.getByText('FDI · 2 of 4')).toBeOnTheScreen();
   });
 
+  it('re-renders no tile for a keystroke or its autosave', async () => {
+    await startCrownPrescription(scenario);
+    await waitForOnlyCase(scenario.dentist, {draftLines: [{shade: 'A2'}]});
+    const getTileProps = name => screen.getByRole('radio', {name}).props;
+    const [itemProps, shadeProps] = ['Zirconia crown', 'A2'].map(getTileProps);
+
+    await enterText('Material details', 'H');
+    await waitForOnlyCase(scenario.dentist, {draftLines: [{materialDetail: 'H'}]});
+
+    expect([getTileProps('Zirconia crown') === itemProps, getTileProps('A2') === shadeProps]).toEqual([true, true]);
+  });
+
   it('does not offer Review while a shade is missing', async () => {
     await startPrescription(scenario);
     await selectTeeth([36]);

@@ -25,10 +25,21 @@ export function LineTabs({lines, lineIndex, onChange}) {
   const {notationName, formatGroupTitle, formatTeethInWords} = useToothFormatters();
   const titles = numberRepeatedTitles(lines.map(formatGroupTitle));
   const hasArrows = lines.length > MAX_SEGMENT_COUNT;
+  const caption = joinDetails(
+    notationName,
+    hasArrows ? strings.groupOfCount(lineIndex + 1, lines.length) : formatTeethInWords(lines[lineIndex].teeth),
+  );
 
   if (lines.length > 1 && !hasArrows) {
     const options = titles.map((label, index) => ({value: index, label}));
-    return <SegmentedControl label={strings.toothGroup} options={options} value={lineIndex} onChange={onChange} />;
+    return (
+      <Column gap={6}>
+        <SegmentedControl label={strings.toothGroup} options={options} value={lineIndex} onChange={onChange} />
+        <Text variant="caption" color="onSurfaceVariant" isCentered numberOfLines={1}>
+          {caption}
+        </Text>
+      </Column>
+    );
   }
   return (
     <Row gap={0} style={styles.bar}>
@@ -45,10 +56,7 @@ export function LineTabs({lines, lineIndex, onChange}) {
           {titles[lineIndex]}
         </Text>
         <Text variant="caption" color="onSurfaceVariant" isCentered numberOfLines={1}>
-          {joinDetails(
-            notationName,
-            hasArrows ? strings.groupOfCount(lineIndex + 1, lines.length) : formatTeethInWords(lines[lineIndex].teeth),
-          )}
+          {caption}
         </Text>
       </Column>
       {hasArrows && (

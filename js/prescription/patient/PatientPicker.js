@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {ShowMoreButton} from '../../cases/ShowMoreButton';
 import {NoPatientResults} from '../../patients/NoPatientResults';
 import {PatientRow} from '../../patients/PatientRow';
@@ -16,7 +16,8 @@ import {EmptyPickerCard} from './EmptyPickerCard';
 
 const SELECTED_ROW_PROPS = {hasChevron: false, trailing: <Icon name="check-circle" size={20} color="primary" />};
 
-export function PatientPicker({onSelect}) {
+/** header is hidden during a search, so that the results fit above the keyboard. */
+export function PatientPicker({header, onSelect}) {
   const strings = useStrings();
   const patientId = useFieldValue('patientId');
   const [searchText, setSearchText] = useState('');
@@ -25,10 +26,14 @@ export function PatientPicker({onSelect}) {
   const hasNoPatients = !search.isSearching && search.data?.length === 0;
   const addAction = {label: strings.patients.newPatient, onPress: () => setIsAdding(true)};
 
-  function selectFromSheet(patient) {
-    setIsAdding(false);
-    onSelect(patient);
-  }
+  const selectPatient = useCallback(
+    patient => {
+      setIsAdding(false);
+      setSearchText('');
+      onSelect(patient);
+    },
+    [onSelect],
+  );
 
   function renderPatients(patients) {
     if (patients.length === 0) {
@@ -41,7 +46,7 @@ export function PatientPicker({onSelect}) {
             <PatientRow
               key={patient.id}
               patient={patient}
-              onPress={onSelect}
+              onPress={selectPatient}
               {...(patient.id === patientId && SELECTED_ROW_PROPS)}
             />
           ))}
@@ -55,6 +60,7 @@ export function PatientPicker({onSelect}) {
 
   return (
     <>
+      {!search.isSearching && header}
       <SectionHeader title={strings.prescription.patient} action={!hasNoPatients && addAction} />
       {hasNoPatients ? (
         <EmptyPickerCard icon="account-outline" {...strings.patients.empty} action={addAction} />
@@ -66,8 +72,8 @@ export function PatientPicker({onSelect}) {
       {isAdding && (
         <PatientSheet
           initialName={searchText.trim()}
-          onSaved={selectFromSheet}
-          onSelectDuplicate={selectFromSheet}
+          onSaved={selectPatient}
+          onSelectDuplicate={selectPatient}
           onClose={() => setIsAdding(false)}
         />
       )}

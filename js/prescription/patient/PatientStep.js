@@ -57,8 +57,7 @@ export const PatientStep = memo(function PatientStep() {
 
   return (
     <StepScreen footer={<StepFooter summary={<PartiesSummary />} checkStep={checkStep} />}>
-      <LabPicker />
-      <PatientPicker onSelect={selectPatient} />
+      <PatientPicker header={<LabPicker />} onSelect={selectPatient} />
     </StepScreen>
   );
 });

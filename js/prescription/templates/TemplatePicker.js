@@ -1,10 +1,28 @@
 import {useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useStrings} from '../../strings/LocalizationProvider';
+import {SCREEN_MARGIN} from '../../theme/metrics';
+import {useIsWideLayout} from '../../theme/useIsWideLayout';
 import {Button} from '../../ui/Button';
+import {Row} from '../../ui/Layout';
 import {SectionHeader} from '../../ui/SectionHeader';
 import {TemplatesSheet} from './TemplatesSheet';
 import {useTemplates} from './useTemplates';
+
+/** Scrolls sideways on a phone, to leave the height to the shades. A mouse cannot, so the wide layout wraps. */
+function ButtonList({children}) {
+  return useIsWideLayout() ? (
+    <Row isWrapping>{children}</Row>
+  ) : (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.buttons}>
+      {children}
+    </ScrollView>
+  );
+}
 
 function TemplateButtons({templates, onApply}) {
   const strings = useStrings().prescription.templates;
@@ -12,11 +30,7 @@ function TemplateButtons({templates, onApply}) {
   return (
     <>
       <SectionHeader title={strings.title} action={{label: strings.manage, onPress: () => setIsManaging(true)}} />
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        style={styles.scrollView}
-        contentContainerStyle={styles.buttons}>
+      <ButtonList>
         {templates.map(template => (
           <Button
             key={template.id}
@@ -29,7 +43,7 @@ function TemplateButtons({templates, onApply}) {
             onPress={() => onApply(template)}
           />
         ))}
-      </ScrollView>
+      </ButtonList>
       {isManaging && <TemplatesSheet templates={templates} onClose={() => setIsManaging(false)} />}
     </>
   );
@@ -41,4 +55,7 @@ export function TemplatePicker({onApply}) {
   return templates.length > 0 && <TemplateButtons templates={templates} onApply={onApply} />;
 }
 
-const styles = StyleSheet.create({scrollView: {flexGrow: 0}, buttons: {gap: 8}});
+const styles = StyleSheet.create({
+  scrollView: {flexGrow: 0, marginHorizontal: -SCREEN_MARGIN},
+  buttons: {gap: 8, paddingHorizontal: SCREEN_MARGIN},
+});
