@@ -3,8 +3,8 @@ import {
   connectFirestoreEmulator,
   deleteDoc,
   doc,
-  getDoc,
-  getDocs,
+  getDocFromServer,
+  getDocsFromServer,
   getFirestore,
   query,
   setDoc,
@@ -19,12 +19,14 @@ const firestore = getFirestore(createTestApp());
 connectFirestoreEmulator(firestore, TEST_PROJECT.host, TEST_PROJECT.emulators.firestore.port, {mockUserToken: 'owner'});
 
 export async function readDocument(path) {
-  return parseSnapshot(await getDoc(doc(firestore, path)));
+  return parseSnapshot(await getDocFromServer(doc(firestore, path)));
 }
 
 /** Reads the documents at path that match every [field, operator, value] filter. */
 export async function readCollection(path, ...filters) {
-  const snapshot = await getDocs(query(collection(firestore, path), ...filters.map(filter => where(...filter))));
+  const snapshot = await getDocsFromServer(
+    query(collection(firestore, path), ...filters.map(filter => where(...filter))),
+  );
   return snapshot.docs.map(parseSnapshot);
 }
 
