@@ -28,7 +28,6 @@ export function RemoveEmployeeButton({employee, disabled}) {
     <>
       <Button
         label={strings.employees.remove}
-        aria-label={strings.employees.removeEmployee}
         icon="account-remove-outline"
         variant="dangerText"
         disabled={disabled}
@@ -38,7 +37,7 @@ export function RemoveEmployeeButton({employee, disabled}) {
         <ConfirmSheet
           title={strings.employees.removeTitle(employee.displayName)}
           message={formatConsequences(employee.openCases.length, strings)}
-          confirmLabel={strings.employees.remove}
+          confirmLabel={strings.employees.removeEmployee}
           isBusy={removeAction.isPending}
           onConfirm={() => removeAction.run(employee.id)}
           onClose={() => setIsConfirming(false)}

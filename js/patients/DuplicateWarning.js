@@ -1,9 +1,9 @@
 import {useWatch} from 'react-hook-form';
 import {useStrings} from '../strings/LocalizationProvider';
-import {Column} from '../ui/Layout';
 import {Notice} from '../ui/Notice';
+import {joinDetails} from '../utilities/joinDetails';
+import {formatPatientDetails} from './formatPatientDetails';
 import {isLikelyDuplicate} from './isLikelyDuplicate';
-import {PatientRow} from './PatientRow';
 import {usePatientSearch} from './usePatientSearch';
 
 /** Shows another patient who resembles the form's values. It never blocks saving, since namesakes exist. */
@@ -21,9 +21,15 @@ export function DuplicateWarning({control, patientId, onSelectDuplicate}) {
     return null;
   }
   return (
-    <Column>
-      <Notice role="alert" tone="warning" icon="account-alert-outline" message={strings.patients.likelyDuplicate} />
-      <PatientRow patient={duplicate} onPress={onSelectDuplicate} />
-    </Column>
+    <Notice
+      role="alert"
+      aria-live="polite"
+      tone="warning"
+      title={strings.patients.likelyDuplicate}
+      message={joinDetails(duplicate.fullName, formatPatientDetails(duplicate, strings))}
+      action={
+        onSelectDuplicate && {label: strings.patients.selectDuplicate, onPress: () => onSelectDuplicate(duplicate)}
+      }
+    />
   );
 }

@@ -14,7 +14,7 @@ const SHOW_MORE_ROW = {id: 'show-more'};
  * Lists search.data (from usePatientSearch). Recent patients page on scroll. Matches page on request: a page with few
  * matches leaves the list's end in view, which would load every page.
  */
-export function PatientList({search: {data: patients, isSearching, isPending, pagedQuery}, onPressPatient}) {
+export function PatientList({search: {data: patients, isSearching, isPending, pagedQuery}, listRef, onPressPatient}) {
   const strings = useStrings();
   const selectedPatientId = useContext(DetailParamsContext)?.patientId;
   const hasShowMoreRow =
@@ -39,6 +39,7 @@ export function PatientList({search: {data: patients, isSearching, isPending, pa
 
   return (
     <List
+      ref={listRef}
       data={hasShowMoreRow ? [...patients, SHOW_MORE_ROW] : patients}
       renderItem={renderRow}
       gap={0}

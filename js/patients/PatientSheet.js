@@ -27,19 +27,25 @@ export function PatientSheet({patient, initialName = '', onSaved, onSelectDuplic
   const submitForm = createSubmitHandler(fields => saveAction.run({...patient, ...fields, id}));
   const fieldProps = {control, autoComplete: 'off', autoCorrect: false, disabled: isReadOnly};
 
+  // The warning is in the footer, which stays visible when the keyboard leaves room for only one field.
+  const footer = (
+    <>
+      <DuplicateWarning control={control} patientId={id} onSelectDuplicate={onSelectDuplicate} />
+      <Button
+        label={strings.patients.savePatient}
+        isBusy={saveAction.isPending}
+        disabled={isReadOnly}
+        onPress={submitForm}
+      />
+    </>
+  );
+
   return (
     <FormSheet
       title={patient ? strings.patients.editPatient : strings.patients.newPatient}
       isDirty={formState.isDirty}
       onClose={onClose}
-      footer={
-        <Button
-          label={strings.patients.savePatient}
-          isBusy={saveAction.isPending}
-          disabled={isReadOnly}
-          onPress={submitForm}
-        />
-      }>
+      footer={footer}>
       <TextField
         {...fieldProps}
         name="fullName"
@@ -65,7 +71,6 @@ export function PatientSheet({patient, initialName = '', onSaved, onSelectDuplic
         enterKeyHint="done"
         onSubmitEditing={submitForm}
       />
-      <DuplicateWarning control={control} patientId={id} onSelectDuplicate={onSelectDuplicate} />
     </FormSheet>
   );
 }

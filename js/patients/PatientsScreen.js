@@ -1,10 +1,11 @@
-import {useCallback, useState} from 'react';
+import {useCallback, useRef, useState} from 'react';
 import {useAccount} from '../account/AccountProvider';
 import {useStrings} from '../strings/LocalizationProvider';
 import {EmptyState} from '../ui/EmptyState';
 import {SearchField} from '../ui/forms/SearchField';
 import {QueryState} from '../ui/QueryState';
 import {Screen} from '../ui/screen/Screen';
+import {ScrollContent} from '../ui/screen/ScrollContent';
 import {TabHeader} from '../ui/screen/TabHeader';
 import {NoPatientResults} from './NoPatientResults';
 import {PatientList} from './PatientList';
@@ -16,6 +17,7 @@ export function PatientsScreen({navigation}) {
   const {organization, isReadOnly} = useAccount();
   const [searchText, setSearchText] = useState('');
   const [isAdding, setIsAdding] = useState(false);
+  const listRef = useRef(null);
   const search = usePatientSearch(searchText);
   const hasNoPatients = search.data?.length === 0 && !search.isSearching;
   const hasNoMatches = search.data?.length === 0 && search.isSearching;
@@ -27,9 +29,14 @@ export function PatientsScreen({navigation}) {
     onPress: () => setIsAdding(true),
   };
 
+  function changeSearchText(text) {
+    setSearchText(text);
+    listRef.current?.scrollToTop({animated: false});
+  }
+
   function showSavedPatient() {
     setIsAdding(false);
-    setSearchText('');
+    changeSearchText('');
   }
 
   function openDuplicate(patient) {
@@ -42,17 +49,23 @@ export function PatientsScreen({navigation}) {
       header={<TabHeader overline={organization.name} title={strings.patients.title} />}
       toolbar={
         !hasNoPatients && (
-          <SearchField label={strings.patients.searchLabel} value={searchText} onChangeText={setSearchText} />
+          <SearchField label={strings.patients.searchLabel} value={searchText} onChangeText={changeSearchText} />
         )
       }
       floatingAction={!hasNoPatients && newPatientAction}>
       <QueryState query={search}>
-        {patients => patients.length > 0 && <PatientList search={search} onPressPatient={openPatient} />}
+        {patients =>
+          patients.length > 0 && <PatientList listRef={listRef} search={search} onPressPatient={openPatient} />
+        }
       </QueryState>
       {hasNoPatients && (
         <EmptyState icon="account-multiple-outline" {...strings.patients.empty} action={newPatientAction} />
       )}
-      {hasNoMatches && <NoPatientResults searchText={searchText} search={search} />}
+      {hasNoMatches && (
+        <ScrollContent hasFloatingAction>
+          <NoPatientResults searchText={searchText} search={search} />
+        </ScrollContent>
+      )}
       {isAdding && (
         <PatientSheet
           initialName={hasNoMatches ? searchText : ''}

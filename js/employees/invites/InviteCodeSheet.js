@@ -25,7 +25,7 @@ export function InviteCodeSheet({inviteCode, onClose}) {
           {strings.employees.expires(formatDayAndTime(inviteCode.expiresAt))}
         </Text>
       </Card>
-      <Text color="onSurfaceVariant">{strings.employees.inviteInstructions(strings.account.joinLab)}</Text>
+      <Text color="onSurfaceVariant">{strings.employees.inviteInstructions(strings.account.joinWithCode)}</Text>
     </Sheet>
   );
 }

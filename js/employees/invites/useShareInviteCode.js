@@ -13,7 +13,7 @@ export function useShareInviteCode(inviteCode) {
     shareText(
       strings.employees.invitation({
         labName: organization.name,
-        joinLabel: strings.account.joinLab,
+        joinLabel: strings.account.joinWithCode,
         code: formatCode(inviteCode.id),
         date: formatLongDate(inviteCode.expiresAt),
       }),

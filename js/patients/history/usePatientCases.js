@@ -22,5 +22,6 @@ export function usePatientCases(patient) {
         .sort((first, second) => second.createdAt - first.createdAt),
     [knownCases, patient.id],
   );
-  return {cases, pagedQuery, isPartial: !isLoaded && Boolean(patient.hasCases)};
+  const areOpenCasesComplete = openCases !== undefined && !patient.hasCases;
+  return {cases, pagedQuery, isPartial: !isLoaded && !areOpenCasesComplete};
 }

@@ -35,6 +35,7 @@ export const patients = {
   reference: 'Reference',
   referenceHint: 'Optional. The number in your own records.',
   likelyDuplicate: 'You may already have this patient',
+  selectDuplicate: 'Select',
   deletePatient: 'Delete patient',
   deleteTitle: name => `Delete ${name}?`,
   softDeleteMessage: 'The patient will be hidden from your lists. Their cases and history are kept.',

@@ -1,6 +1,6 @@
 export const patients = {
   title: 'Pacientes',
-  history: 'Historial del paciente',
+  history: 'Historial',
   placeholder: {
     title: 'Ningún paciente seleccionado',
     message: 'Elija un paciente para ver todos sus trabajos de laboratorio.',
@@ -35,6 +35,7 @@ export const patients = {
   reference: 'Referencia',
   referenceHint: 'Opcional. Su número de historia clínica.',
   likelyDuplicate: 'Puede que este paciente ya exista',
+  selectDuplicate: 'Elegir',
   deletePatient: 'Eliminar paciente',
   deleteTitle: name => `¿Eliminar a ${name}?`,
   softDeleteMessage: 'El paciente dejará de aparecer en sus listas. Sus casos y su historial se conservan.',

@@ -1,6 +1,6 @@
 export const patients = {
   title: 'Patients',
-  history: 'Historique du patient',
+  history: 'Historique',
   placeholder: {
     title: 'Aucun patient sélectionné',
     message: 'Choisissez un patient pour voir tous ses travaux de laboratoire.',
@@ -35,6 +35,7 @@ export const patients = {
   reference: 'Référence',
   referenceHint: 'Facultative. Votre numéro de dossier.',
   likelyDuplicate: 'Ce patient existe peut-être déjà',
+  selectDuplicate: 'Choisir',
   deletePatient: 'Supprimer le patient',
   deleteTitle: name => `Supprimer ${name}\u00a0?`,
   softDeleteMessage: 'Le patient n’apparaîtra plus dans vos listes. Ses cas et son historique sont conservés.',
