@@ -97,3 +97,10 @@ export function transitionCase(account, labCase, toStatus, transitionFields) {
     ...transitionFields,
   });
 }
+
+export async function createCompletedCase(scenario, prescriptionOverrides) {
+  const labCase = await createSentCase(scenario, prescriptionOverrides);
+  await transitionCase(scenario.labOwner, labCase, 'accepted');
+  await transitionCase(scenario.labOwner, labCase, 'completed');
+  return readDocument(`cases/${labCase.id}`);
+}

@@ -58,7 +58,9 @@ describe('a new catalogue item', () => {
     await pressButton('Save');
     await screen.findByText('You are offline. This needs a connection.');
     setIsConnected(true);
-    await waitFor(() => expect(screen.queryByText('You are offline. Changes need a connection.')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText('You are offline. Changes need a connection.')).not.toBeOnTheScreen(),
+    );
 
     await pressButton('Retry');
 

@@ -1,1 +1,32 @@
-export const revenue = {};
+export const revenue = {
+  title: 'Revenue History',
+  menuLabel: 'Revenue',
+  empty: {
+    title: 'No revenue yet',
+    message: 'A case counts here in the month you mark it completed.',
+  },
+  openInbox: 'Open the inbox',
+  byMonth: 'By month',
+  byPractice: 'By practice',
+  allPractices: 'All practices',
+  completedCases: 'Completed cases',
+  caseCount: count => (count === 1 ? '1 case' : `${count} cases`),
+  monthSoFar: month => `${month}, so far`,
+  increase: percentage => `Up ${percentage} on the month before`,
+  decrease: percentage => `Down ${percentage} on the month before`,
+  exportCsv: 'Export CSV',
+  exportProgress: (count, totalCount) => `Exporting cases: ${count} of ${totalCount}`,
+  columns: {
+    completedDate: 'Completed',
+    caseNumber: 'Case',
+    practice: 'Practice',
+    patient: 'Patient',
+    item: 'Item',
+    restorationType: 'Type',
+    teeth: 'Teeth',
+    quantity: 'Quantity',
+    unitPrice: 'Unit price',
+    amount: 'Amount',
+    currency: 'Currency',
+  },
+};

@@ -1,1 +1,32 @@
-export const revenue = {};
+export const revenue = {
+  title: 'Ingresos',
+  menuLabel: 'Ingresos',
+  empty: {
+    title: 'Aún no hay ingresos',
+    message: 'Un caso cuenta aquí en el mes en que lo marca como terminado.',
+  },
+  openInbox: 'Abrir la bandeja',
+  byMonth: 'Por mes',
+  byPractice: 'Por clínica',
+  allPractices: 'Todas las clínicas',
+  completedCases: 'Casos terminados',
+  caseCount: count => (count === 1 ? '1 caso' : `${count} casos`),
+  monthSoFar: month => `${month}, hasta hoy`,
+  increase: percentage => `Un ${percentage} más que el mes anterior`,
+  decrease: percentage => `Un ${percentage} menos que el mes anterior`,
+  exportCsv: 'Exportar CSV',
+  exportProgress: (count, totalCount) => `Exportando casos: ${count} de ${totalCount}`,
+  columns: {
+    completedDate: 'Terminado',
+    caseNumber: 'Caso',
+    practice: 'Clínica',
+    patient: 'Paciente',
+    item: 'Artículo',
+    restorationType: 'Tipo',
+    teeth: 'Dientes',
+    quantity: 'Cantidad',
+    unitPrice: 'Precio unitario',
+    amount: 'Importe',
+    currency: 'Moneda',
+  },
+};

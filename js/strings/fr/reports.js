@@ -1,1 +1,26 @@
-export const reports = {};
+export const reports = {
+  title: 'Rapports',
+  settings: 'Réglages des rapports',
+  period: 'Période',
+  periods: {
+    1: 'Ce mois-ci',
+    3: '3 mois',
+    12: '12 mois',
+  },
+  sections: {
+    onTimeRate: 'Ponctualité',
+    turnaround: 'Délai moyen',
+    statusCounts: 'Cas par statut',
+    remakeRate: 'Taux de réfection',
+  },
+  shareOfCases: (count, totalCount) => (totalCount === 0 ? 'Aucun cas terminé' : `${count} cas sur ${totalCount}`),
+  days: 'jours',
+  turnaroundCaption: 'De l’envoi à la fin',
+  statusCountsCaption: 'Cas en cours aujourd’hui et cas clos sur la période',
+  revenueSoFar: (amount, monthName) => `${amount} à ce jour en ${monthName}`,
+  visibleToEmployees: 'Visible par les employés',
+  hidden: 'Masqué',
+  sectionCount: (count, totalCount) => `${count} ${count > 1 ? 'sections' : 'section'} sur ${totalCount}`,
+  showPage: 'Montrer les rapports aux employés',
+  showPageHint: 'Ils ne voient jamais les prix ni les revenus.',
+};

@@ -1,1 +1,32 @@
-export const revenue = {};
+export const revenue = {
+  title: 'Revenus',
+  menuLabel: 'Revenus',
+  empty: {
+    title: 'Pas encore de revenus',
+    message: 'Un cas compte ici le mois où vous le marquez comme terminé.',
+  },
+  openInbox: 'Voir les cas reçus',
+  byMonth: 'Par mois',
+  byPractice: 'Par cabinet',
+  allPractices: 'Tous les cabinets',
+  completedCases: 'Cas terminés',
+  caseCount: count => `${count} cas`,
+  monthSoFar: month => `${month}, à ce jour`,
+  increase: percentage => `En hausse de ${percentage} sur le mois précédent`,
+  decrease: percentage => `En baisse de ${percentage} sur le mois précédent`,
+  exportCsv: 'Export CSV',
+  exportProgress: (count, totalCount) => `Export des cas : ${count} sur ${totalCount}`,
+  columns: {
+    completedDate: 'Terminé le',
+    caseNumber: 'Cas',
+    practice: 'Cabinet',
+    patient: 'Patient',
+    item: 'Article',
+    restorationType: 'Type',
+    teeth: 'Dents',
+    quantity: 'Quantité',
+    unitPrice: 'Prix unitaire',
+    amount: 'Montant',
+    currency: 'Devise',
+  },
+};

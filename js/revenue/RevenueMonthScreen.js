@@ -1,0 +1,71 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo, useState} from 'react';
+import {getLocalDate} from '../../functions/domain/dates';
+import {useAccount} from '../account/AccountProvider';
+import {useLiveQuery} from '../services/queries/useLiveQuery';
+import {usePagedQuery} from '../services/queries/usePagedQuery';
+import {useFormatters, useStrings} from '../strings/LocalizationProvider';
+import {GroupedList} from '../ui/lists/GroupedList';
+import {QueryState} from '../ui/QueryState';
+import {UnavailableScreen} from '../ui/screen/UnavailableScreen';
+import {SectionHeader} from '../ui/SectionHeader';
+import {joinDetails} from '../utilities/joinDetails';
+import {AmountRow} from './AmountRow';
+import {ExportScreen} from './ExportScreen';
+import {PracticeSubtotals} from './PracticeSubtotals';
+import {RevenueCard} from './RevenueCard';
+import {getCompletedPricesQuery, getMonthStatsQuery} from './revenueQueries';
+
+const CasePriceRow = memo(({casePrice}) => {
+  const navigation = useNavigation();
+  const strings = useStrings();
+  const {formatShortDate} = useFormatters();
+  const {organization} = useAccount();
+  const completedDate = formatShortDate(getLocalDate(casePrice.completedAt, organization.timeZone));
+  return (
+    <AmountRow
+      overline={joinDetails(strings.cases.caseNumber(casePrice.caseNumber), completedDate)}
+      title={casePrice.patientName}
+      subtitle={casePrice.practiceName}
+      amount={casePrice.totalPrice}
+      onPress={() => navigation.navigate('CaseDetail', {caseId: casePrice.id})}
+    />
+  );
+});
+
+const renderCasePriceRow = casePrice => <CasePriceRow casePrice={casePrice} />;
+
+export function RevenueMonthScreen({route}) {
+  const {month} = route.params;
+  const strings = useStrings();
+  const {formatMonth} = useFormatters();
+  const {orgId} = useAccount();
+  const [practice, setPractice] = useState(null);
+  const statsQuery = useLiveQuery(getMonthStatsQuery(orgId, month));
+  const pricesQuery = usePagedQuery(getCompletedPricesQuery(orgId, {month, practiceId: practice?.id}));
+  const monthStats = statsQuery.data;
+
+  if (!monthStats?.completedCount) {
+    return <UnavailableScreen title={strings.revenue.title} query={statsQuery} />;
+  }
+  const {revenue, completedCount} = practice ? monthStats.practices[practice.id] : monthStats;
+  const header = (
+    <>
+      <RevenueCard label={practice?.name ?? strings.revenue.allPractices} revenue={revenue} />
+      <SectionHeader title={strings.revenue.byPractice} />
+      <PracticeSubtotals monthStats={monthStats} selectedPracticeId={practice?.id ?? null} onSelect={setPractice} />
+      <SectionHeader title={strings.revenue.completedCases} detail={completedCount} />
+    </>
+  );
+  return (
+    <ExportScreen title={formatMonth(month)} subtitle={practice?.name} exportScope={{month, practice}} hasCases>
+      <GroupedList
+        data={pricesQuery.data ?? []}
+        renderRow={renderCasePriceRow}
+        header={header}
+        pagedQuery={pricesQuery}
+        ListEmptyComponent={pricesQuery.data ? null : <QueryState query={pricesQuery} />}
+      />
+    </ExportScreen>
+  );
+}

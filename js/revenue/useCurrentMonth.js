@@ -1,0 +1,9 @@
+import {getMonthKey} from '../../functions/domain/dates';
+import {useAccount} from '../account/AccountProvider';
+import {useClockValue} from '../utilities/useClockValue';
+
+/** Returns the current YYYY-MM in the lab's time zone. */
+export function useCurrentMonth() {
+  const {organization} = useAccount();
+  return useClockValue(now => getMonthKey(now, organization.timeZone));
+}
