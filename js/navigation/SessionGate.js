@@ -2,9 +2,9 @@ import {signedOutRoutes} from '../account/accountRoutes';
 import {useIdentity} from '../account/session/SessionProvider';
 import {QueryProvider} from '../services/queries/QueryProvider';
 import {SplashScreen} from '../ui/screen/SplashScreen';
-import {AccountGate} from './AccountGate';
 import {GateNavigator} from './GateNavigator';
 import {PendingLinkContext, usePendingLinkPath} from './pendingLink';
+import {SignedInApp} from './SignedInApp';
 
 export function SessionGate() {
   const identity = useIdentity();
@@ -17,7 +17,7 @@ export function SessionGate() {
   return (
     <QueryProvider key={scopeId} scopeId={scopeId}>
       <PendingLinkContext value={pendingLinkPath}>
-        {identity ? <AccountGate identity={identity} /> : <GateNavigator routes={signedOutRoutes} />}
+        {identity ? <SignedInApp identity={identity} /> : <GateNavigator routes={signedOutRoutes} />}
       </PendingLinkContext>
     </QueryProvider>
   );

@@ -5,7 +5,8 @@ import {
   useNavigationBuilder,
 } from '@react-navigation/native';
 import {StackView} from '@react-navigation/stack';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {Layer} from '../../src/components/Layer';
 import {useStrings} from '../strings/LocalizationProvider';
 import {createUseStyles} from '../theme/createUseStyles';
 import {useIsWideLayout} from '../theme/useIsWideLayout';
@@ -18,6 +19,7 @@ import {SideMenu} from './SideMenu';
 import {createSplitStackRouter} from './splitStackRouter';
 
 const BANNERS = <ScreenBanners />;
+const TRANSPARENT_CARD_OPTIONS = {cardStyle: {backgroundColor: 'transparent'}, cardOverlayEnabled: false};
 
 function getPaneLayout(state, routes) {
   const findRoute = name => routes.find(route => route.name === name);
@@ -32,8 +34,9 @@ function getPaneLayout(state, routes) {
 }
 
 /**
- * A stack whose first screen holds the tabs. In the wide layout, that screen moves to a list pane beside the stack.
- * The stack itself stays mounted, so rotating a tablet keeps the input of an open form.
+ * A stack whose first screen holds the tabs. The tabs render in a pane of their own, and their card in the stack is
+ * transparent. The stack lies over that pane in the narrow layout and beside it in the wide one. No screen changes its
+ * parent, so rotating a tablet keeps the selected tab, scroll positions and the input of every form.
  */
 function SplitStackNavigator({routes, ...builderOptions}) {
   const styles = useStyles();
@@ -46,16 +49,21 @@ function SplitStackNavigator({routes, ...builderOptions}) {
   );
   const {tabRoute, menuRoute, hasListPane, hasDetailPane} = getPaneLayout(state, routes);
   const tabsKey = state.routes[0].key;
+  const tabsDescriptor = descriptors[tabsKey];
+  const hasPushedScreen = state.index > 0;
+  const listPaneStyle = [hasDetailPane ? styles.listPane : styles.mainPane, !hasListPane && styles.hidden];
+  const detailPaneStyle = [styles.mainPane, !hasDetailPane && styles.hidden];
 
-  const renderPlaceholder = () =>
-    tabRoute.getPlaceholder && <EmptyState icon={tabRoute.icon} tone="neutral" {...tabRoute.getPlaceholder(strings)} />;
-  const stackDescriptors = isWideLayout
-    ? {...descriptors, [tabsKey]: {...descriptors[tabsKey], render: renderPlaceholder}}
-    : descriptors;
+  const placeholder = isWideLayout && tabRoute.getPlaceholder?.(strings);
+  const placeholderDescriptor = {
+    ...tabsDescriptor,
+    options: {...tabsDescriptor.options, ...TRANSPARENT_CARD_OPTIONS},
+    render: () => placeholder && <EmptyState icon={tabRoute.icon} tone="neutral" {...placeholder} />,
+  };
 
   function openMenuRoute({name, parentTab}) {
     if (parentTab) {
-      descriptors[tabsKey].navigation.navigate(name);
+      tabsDescriptor.navigation.navigate(name);
     } else {
       navigation.popTo(TABS_ROUTE_NAME, {screen: name});
     }
@@ -64,26 +72,28 @@ function SplitStackNavigator({routes, ...builderOptions}) {
   return render(
     <View style={styles.panes}>
       {isWideLayout && (
-        <>
-          <SideMenu routes={routes.filter(route => route.icon)} selectedRoute={menuRoute} onSelect={openMenuRoute} />
-          <View style={[hasDetailPane ? styles.listPane : styles.mainPane, !hasListPane && styles.hidden]}>
-            <ScreenBannerContext value={BANNERS}>
-              <DetailParamsContext value={state.routes[1]?.params}>{descriptors[tabsKey].render()}</DetailParamsContext>
-            </ScreenBannerContext>
-          </View>
-        </>
+        <SideMenu routes={routes.filter(route => route.icon)} selectedRoute={menuRoute} onSelect={openMenuRoute} />
       )}
-      <View style={[styles.mainPane, isWideLayout && !hasDetailPane && styles.hidden]}>
+      <Layer isInactive={!isWideLayout && hasPushedScreen} style={isWideLayout ? listPaneStyle : styles.mainPane}>
+        <ScreenBannerContext value={BANNERS}>
+          <DetailParamsContext value={isWideLayout ? state.routes[1]?.params : undefined}>
+            {tabsDescriptor.render()}
+          </DetailParamsContext>
+        </ScreenBannerContext>
+      </Layer>
+      <Layer
+        isInactive={!isWideLayout && !hasPushedScreen}
+        style={isWideLayout ? detailPaneStyle : StyleSheet.absoluteFill}>
         <ScreenBannerContext value={isWideLayout && hasListPane ? null : BANNERS}>
           <StackView
             direction={direction}
             state={state}
             describe={describe}
-            descriptors={stackDescriptors}
+            descriptors={{...descriptors, [tabsKey]: placeholderDescriptor}}
             navigation={navigation}
           />
         </ScreenBannerContext>
-      </View>
+      </Layer>
     </View>,
   );
 }

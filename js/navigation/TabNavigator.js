@@ -1,16 +1,30 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-import {getFocusedRouteNameFromRoute, useRoute} from '@react-navigation/native';
-import {useMemo, useState} from 'react';
+import {useNavigationState} from '@react-navigation/native';
+import {useMemo} from 'react';
+import {StyleSheet} from 'react-native';
 import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Layer} from '../../src/components/Layer';
 import {useIsWideLayout} from '../theme/useIsWideLayout';
 import {renderScreenBoundary} from './screenOptions';
 import {TabBar} from './TabBar';
 
 const Tab = createBottomTabNavigator();
 
+function TabLayer({routeKey, children}) {
+  // useIsFocused would be false for the selected tab too, while a screen is open beside it.
+  const isSelected = useNavigationState(state => state.routes[state.index].key === routeKey);
+  return (
+    <Layer isInactive={!isSelected} style={styles.layer}>
+      {children}
+    </Layer>
+  );
+}
+
+function renderTabLayout(layoutProps) {
+  return <TabLayer routeKey={layoutProps.route.key}>{renderScreenBoundary(layoutProps)}</TabLayer>;
+}
+
 export function TabNavigator({routes}) {
-  // The navigator remounts when it moves to or from the list pane, and must come back on the same tab.
-  const [initialRouteName] = useState(getFocusedRouteNameFromRoute(useRoute()));
   const hasTabBar = !useIsWideLayout();
   const insets = useSafeAreaInsets();
   // The tab bar covers the bottom inset, so the screens above it must not pad for it.
@@ -28,10 +42,9 @@ export function TabNavigator({routes}) {
   return (
     <SafeAreaInsetsContext value={screenInsets}>
       <Tab.Navigator
-        initialRouteName={routes.find(({name}) => name === initialRouteName)?.name}
         backBehavior="fullHistory"
         screenOptions={{headerShown: false}}
-        screenLayout={renderScreenBoundary}
+        screenLayout={renderTabLayout}
         tabBar={renderTabBar}>
         {routes.map(({name, component}) => (
           <Tab.Screen key={name} name={name} component={component} />
@@ -40,3 +53,5 @@ export function TabNavigator({routes}) {
     </SafeAreaInsetsContext>
   );
 }
+
+const styles = StyleSheet.create({layer: {flex: 1}});

@@ -1,0 +1,1 @@
+export {AccountGate as SignedInApp} from '../AccountGate';
