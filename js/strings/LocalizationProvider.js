@@ -1,10 +1,12 @@
 import {createContext, useContext, useMemo} from 'react';
+import {useDocumentLanguage} from '../../src/components/DocumentLanguage';
 import {createLocalization} from './localization';
 
 const LocalizationContext = createContext(null);
 
 export function LocalizationProvider({language = null, children}) {
   const localization = useMemo(() => createLocalization(language), [language]);
+  useDocumentLanguage(localization.formatters.locale);
   return <LocalizationContext value={localization}>{children}</LocalizationContext>;
 }
 

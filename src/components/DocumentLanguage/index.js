@@ -1,0 +1,2 @@
+/** Only the web has a document. */
+export function useDocumentLanguage() {}
