@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useAccount} from '../account/AccountProvider';
+import {useLiveQuery} from '../services/queries/useLiveQuery';
 import {useStrings} from '../strings/LocalizationProvider';
 import {EmptyState} from '../ui/EmptyState';
 import {QueryState} from '../ui/QueryState';
@@ -8,6 +9,7 @@ import {ScrollContent} from '../ui/screen/ScrollContent';
 import {TabHeader} from '../ui/screen/TabHeader';
 import {useAction} from '../ui/useAction';
 import {createInviteCode} from './employeeActions';
+import {getInviteCodeQuery} from './employeeQueries';
 import {EmployeeRows} from './EmployeeRows';
 import {InviteCodes} from './invites/InviteCodes';
 import {InviteCodeSheet} from './invites/InviteCodeSheet';
@@ -21,7 +23,7 @@ export function EmployeesScreen() {
   const inviteCodesQuery = useInviteCodes();
   const [createdCode, setCreatedCode] = useState(null);
   const createAction = useAction(createInviteCode, {onSuccess: ({code}) => setCreatedCode(code)});
-  const createdInviteCode = inviteCodesQuery.data?.find(({id}) => id === createdCode);
+  const {data: createdInviteCode} = useLiveQuery(createdCode && getInviteCodeQuery(createdCode));
   const hasEmployees = employeesQuery.data?.length > 0;
   const inviteAction = {
     label: strings.employees.invite,

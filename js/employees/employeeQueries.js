@@ -14,6 +14,10 @@ export function getEmployeesQuery(labId) {
   };
 }
 
+export function getInviteCodeQuery(code) {
+  return {documentPath: `inviteCodes/${code}`};
+}
+
 export function getUnusedInviteCodesQuery(labId, expiresAfter) {
   return {
     collectionPath: 'inviteCodes',
