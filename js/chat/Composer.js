@@ -98,6 +98,7 @@ const useStyles = createUseStyles(({colors}) => ({
     borderRadius: MIN_TOUCH_SIZE / 2,
     backgroundColor: colors.background,
     color: colors.onSurface,
+    outlineColor: colors.primary,
   },
   dropTarget: {borderStyle: 'dashed', borderColor: colors.primary},
   invalid: {borderColor: colors.error},

@@ -21,7 +21,7 @@ function DeliveryMark({mark}) {
   const strings = useStrings();
   return (
     <View accessible role="img" aria-label={strings.chat.marks[mark]}>
-      <Icon name={MARK_ICONS[mark]} size={15} color="onPrimary" />
+      <Icon name={MARK_ICONS[mark]} size={15} color="inverseOnSurface" />
     </View>
   );
 }
@@ -51,7 +51,7 @@ export function MessageBubble({message, isFirstOfSender, onOpenPhoto}) {
     <View
       style={[styles.bubble, isOutgoing ? styles.outgoing : styles.incoming, message.photoPath && styles.withPhoto]}>
       {isSenderShown && (
-        <Text variant="captionStrong" color={isOutgoing ? 'onPrimary' : 'primary'} numberOfLines={1}>
+        <Text variant="captionStrong" color={isOutgoing ? 'inverseOnSurface' : 'primary'} numberOfLines={1}>
           {message.senderName}
         </Text>
       )}
@@ -61,12 +61,16 @@ export function MessageBubble({message, isFirstOfSender, onOpenPhoto}) {
         </View>
       )}
       {message.text && (
-        <Text selectable variant="input" color={isOutgoing ? 'onPrimary' : 'onSurface'}>
+        <Text selectable variant="input" color={isOutgoing ? 'inverseOnSurface' : 'onSurface'}>
           {message.text}
         </Text>
       )}
       <Row gap={3} style={styles.footer}>
-        <Text variant="label" color={isOutgoing ? 'onPrimary' : 'onSurfaceVariant'} isTabular style={styles.time}>
+        <Text
+          variant="label"
+          color={isOutgoing ? 'inverseOnSurface' : 'onSurfaceVariant'}
+          isTabular
+          style={styles.time}>
           {formatTime(message.sentAt)}
         </Text>
         {isOutgoing && <DeliveryMark mark={getMark(message)} />}
@@ -75,7 +79,7 @@ export function MessageBubble({message, isFirstOfSender, onOpenPhoto}) {
   );
 }
 
-const useStyles = createUseStyles(({colors}) => ({
+const useStyles = createUseStyles(({colors, dark}) => ({
   bubble: {
     maxWidth: '80%',
     gap: 2,
@@ -85,7 +89,11 @@ const useStyles = createUseStyles(({colors}) => ({
     borderRadius: RADII.card,
     boxShadow: SHADOWS.card,
   },
-  outgoing: {alignSelf: 'flex-end', borderBottomRightRadius: 4, backgroundColor: colors.primary},
+  outgoing: {
+    alignSelf: 'flex-end',
+    borderBottomRightRadius: 4,
+    backgroundColor: dark ? colors.inverseSurface : colors.primary,
+  },
   incoming: {alignSelf: 'flex-start', borderBottomLeftRadius: 4, backgroundColor: colors.surface},
   withPhoto: {width: 244},
   photo: {marginHorizontal: -9, marginVertical: 3},

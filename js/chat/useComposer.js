@@ -55,6 +55,7 @@ export function useComposer(caseId, onSent) {
     for (const photo of photos.slice(1)) {
       await queueMessage('', photo);
     }
+    photoImport.queue.getState().clearErrors();
   }
 
   const sendAction = useAction(queueMessages, {requiresNetwork: false, onSuccess: onSent});

@@ -3,6 +3,7 @@ import {useQuery} from '@tanstack/react-query';
 import {useSyncExternalStore} from 'react';
 import {AppState} from 'react-native';
 import {useAccount} from '../account/AccountProvider';
+import {getUnreadCount} from '../cases/getUnreadCount';
 import {callFunction} from '../services/callFunction';
 import {useIsOnline} from '../services/ConnectivityProvider';
 import {useServices} from '../services/ServicesProvider';
@@ -30,7 +31,7 @@ export function useMarkMessagesRead(labCase, messages) {
   const isVisible = useIsScreenVisible();
   const incomingMessages = messages.filter(message => message.senderSide !== side);
   // The count arrives later than a message, but it also covers the pages that are not loaded.
-  const hasUnread = incomingMessages.some(message => !message.readAt) || labCase.unreadCounts[side] > 0;
+  const hasUnread = incomingMessages.some(message => !message.readAt) || getUnreadCount(labCase, side) > 0;
 
   // The callable is idempotent, so it runs as a query: once per incoming message, and again after a transient failure.
   useQuery({

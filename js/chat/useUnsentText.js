@@ -1,12 +1,14 @@
 import {useEffect, useRef, useState} from 'react';
 import {useAccount} from '../account/AccountProvider';
+import {getOutboxStorageKey} from '../outbox/state/outboxStore';
 import {useServices} from '../services/ServicesProvider';
 
 /** Returns [text, setText] for a case's composer, stored on the device per user. */
 export function useUnsentText(caseId) {
   const {storage} = useServices();
   const {userId} = useAccount();
-  const storageKey = `outbox:${userId}:unsent-text:${caseId}`;
+  // Account deletion removes every key under the outbox's.
+  const storageKey = `${getOutboxStorageKey(userId)}:unsent-text:${caseId}`;
   // null until the stored text has been read.
   const [text, setText] = useState(null);
   const lastWriteRef = useRef(Promise.resolve());
