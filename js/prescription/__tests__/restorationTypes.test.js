@@ -149,7 +149,7 @@ describe('the lab receives', () => {
   });
 
   it('a crown on the primary tooth 55', async () => {
-    await fireEventAsync(await screen.findByRole('switch', {name: 'Primary teeth'}), 'valueChange', true);
+    await fireEventAsync(await screen.findByLabelText('Primary teeth'), 'valueChange', true);
     await selectTeeth([55]);
     await pressTiles('Zirconia crown', 'A1');
 

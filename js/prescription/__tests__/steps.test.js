@@ -209,7 +209,7 @@ describe('photos, due date and notes', () => {
     await enterText('Notes', 'Match the texture of 35.');
     await enterText('Scan reference', 'SCAN-204');
     await pressControl('checkbox', 'Impression');
-    await fireEventAsync(screen.getByRole('switch', {name: 'Disinfected'}), 'valueChange', true);
+    await fireEventAsync(screen.getByLabelText('Disinfected'), 'valueChange', true);
 
     await pressButton('Next');
 
