@@ -10,6 +10,7 @@ import {createQueueRunner} from './queueRunner';
 import {drainEntries, hasNewEntry} from './replay/drainEntries';
 import {scheduleExpiry} from './state/confirmedEntries';
 import {createOutboxStore} from './state/outboxStore';
+import {releaseRefusedPhotos} from './state/uploads';
 import {drainUploads, hasNewUploadWork} from './uploads/drainUploads';
 import {deleteOrphanedFiles, deleteReleasedFiles} from './uploads/photoFiles';
 import {setUploadError} from './uploads/uploadErrors';
@@ -32,10 +33,14 @@ export function createOutbox({services, localFiles, user}) {
     deleteReleasedFiles(localFiles, previousState.queue.uploads, state.queue.uploads);
   });
 
+  // If storage is full, the photos stay failed until the next retry.
+  const retryRefusedPhotos = () => Promise.allSettled([store.updateQueue(releaseRefusedPhotos)]);
+
   /** Retries all waiting work without its backoff, if the session can run. */
   function restartQueues() {
     if (session.canRun()) {
       store.setState({uploadErrors: {}});
+      retryRefusedPhotos();
     }
     entryRunner.restart();
     uploadRunner.restart();
@@ -48,6 +53,7 @@ export function createOutbox({services, localFiles, user}) {
 
   function retryUpload(storagePath) {
     setUploadError(store, storagePath, null);
+    retryRefusedPhotos();
     uploadRunner.restart();
   }
 

@@ -3,7 +3,7 @@ import {buildMessageFields} from './messages';
 import {useOutboxContext, useOutboxState} from './OutboxProvider';
 import {buildSync} from './overlay';
 import {hasEntry} from './state/entries';
-import {findUpload} from './state/uploads';
+import {findUpload, getRefusedPhotoEntries} from './state/uploads';
 import {isUploadFailure, isUploadRefusal} from './uploads/uploadErrors';
 
 /** Returns the queued entries, then those that wait for an upload. */
@@ -39,7 +39,8 @@ export function useQueuedMessages(caseId) {
 /** Returns {state: 'pending' | 'failed', errorCode} while this device holds the photo at storagePath, or null. */
 export function useUpload(storagePath) {
   return useOutboxState(({queue, uploadErrors}) => {
-    const error = uploadErrors[storagePath];
+    const refusedEntry = getRefusedPhotoEntries(queue).find(({photo}) => photo.storagePath === storagePath);
+    const error = refusedEntry?.refusal ?? uploadErrors[storagePath];
     const state = isUploadFailure(error) ? 'failed' : 'pending';
     return findUpload(queue, storagePath) ? {state, errorCode: error?.errorCode ?? null} : null;
   });

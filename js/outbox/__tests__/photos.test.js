@@ -1,6 +1,6 @@
 import FileSystem from 'react-native-fs';
 import {getThumbnailPath} from '../../../functions/domain/photoPaths';
-import {readCollection, readDocument} from '../../../test/support/adminDocuments';
+import {readCollection, readDocument, updateDocument} from '../../../test/support/adminDocuments';
 import {createScenario} from '../../../test/support/fixtures';
 import {createUnconnectedMediaStore} from '../../services/adapters/unconnectedMediaStore';
 import {
@@ -150,6 +150,25 @@ it('keeps the photo queued with the release MediaStore', async () => {
 
   expect(await readUploadStates(draft.id)).toEqual(['pending']);
   expect(await readUri(await device.getLocalPhotoUri(photo.storagePath))).toBe('shade tab');
+});
+
+it.each([
+  ['a manual retry', () => device.retryUpload(photo.storagePath)],
+  ['a restart', () => device.restart()],
+])('completes a photo whose uploadState the rules refused, on %s', async (description, retryPhoto) => {
+  const uploads = blockUploads(device);
+  await sendWithPhoto();
+  device.setIsOnline(true);
+  await waitForReplay(device);
+  await updateDocument(`cases/${draft.id}`, {dentistId: 'another-dentist'});
+  uploads.release();
+  await waitForState(device, ({queue}) => queue.entries.some(entry => entry.refusal));
+  await updateDocument(`cases/${draft.id}`, {dentistId: scenario.dentist.userId});
+
+  await retryPhoto();
+  await waitUntilEmpty(device);
+
+  expect(await readUploadStates(draft.id)).toEqual(['uploaded']);
 });
 
 describe('removal', () => {

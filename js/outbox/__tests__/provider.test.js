@@ -200,6 +200,12 @@ describe('useUpload', () => {
     await waitForValue(await renderUpload(), {state: 'failed', errorCode: 'media-failed'});
   });
 
+  it('reports a photo that the rules refuse as failed', async () => {
+    draft.id = '_invalid-id';
+
+    await waitForValue(await renderUpload(), {state: 'failed', errorCode: 'permission-denied'});
+  });
+
   it('reports the release MediaStore as pending', async () => {
     services.mediaStore = createUnconnectedMediaStore();
 

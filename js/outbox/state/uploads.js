@@ -1,6 +1,6 @@
 import {getPhotoPath} from '../../../functions/domain/photoPaths';
 import {generateId} from '../../utilities/generateId';
-import {appendEntry, buildPhotoEntry} from './entries';
+import {appendEntry, buildPhotoEntry, removeEntries} from './entries';
 
 // An upload is {storagePath, fileId, sourcePath, entry}. fileId names its local files, and sourcePath, if set, the
 // MediaStore photo to download them from. entry is queued when the upload finishes. The upload and its files remain
@@ -14,6 +14,16 @@ export function findUpload({uploads}, storagePath) {
 export function isUploadReady(queue, storagePath) {
   const isHeldBack = queue.entries.some(entry => entry.storagePaths.includes(storagePath));
   return Boolean(findUpload(queue, storagePath)) && !isHeldBack;
+}
+
+export function getRefusedPhotoEntries({entries}) {
+  return entries.filter(entry => entry.type === 'savePhoto' && entry.refusal);
+}
+
+/** Without its refused entry, an upload is ready again, and queues a new entry when it finishes. */
+export function releaseRefusedPhotos(queue) {
+  const refusedEntries = getRefusedPhotoEntries(queue);
+  return refusedEntries.length > 0 ? removeEntries(queue, entry => refusedEntries.includes(entry)) : queue;
 }
 
 export function appendUpload(queue, entry, {fileId, sourcePath = null}) {
