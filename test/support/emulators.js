@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {initializeApp} from 'firebase/app';
-import firebaseConfig from '../../firebase.test.json';
+import {TEST_PROJECT} from './testProject';
 
-export const TEST_PROJECT = {projectId: 'demo-cuspline-test', emulators: firebaseConfig.emulators, host: '127.0.0.1'};
+export {TEST_PROJECT};
 
 export function createTestApp(appName = randomUUID()) {
   return initializeApp({projectId: TEST_PROJECT.projectId, apiKey: 'demo-api-key'}, appName);
