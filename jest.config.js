@@ -33,6 +33,8 @@ const serverProject = {
 };
 
 module.exports = {
+  // The Firestore emulator re-runs every listener on every commit, so further workers slow each other down.
+  maxWorkers: 2,
   testTimeout: 120000,
   workerIdleMemoryLimit: '1500MB',
   projects: [serverProject, ...['ios', 'android'].map(createPhoneProject)],
