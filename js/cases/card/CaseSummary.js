@@ -45,7 +45,7 @@ export function CaseSummary({labCase, today, isPatientHidden, ...touchableProps}
     <Touchable aria-label={accessibleName} style={styles.summary} {...touchableProps}>
       <ArchThumbnail teeth={labCase.teeth} />
       <Column isFlexible>
-        <Row isWrapping style={styles.line}>
+        <Row gap={0} isWrapping>
           <Row gap={6} style={styles.heading}>
             <Text variant="subtitle" numberOfLines={2} style={styles.title}>
               {title}
@@ -57,7 +57,7 @@ export function CaseSummary({labCase, today, isPatientHidden, ...touchableProps}
         <Text numberOfLines={2} style={styles.work}>
           {work}
         </Text>
-        <Row isWrapping style={styles.line}>
+        <Row gap={0} isWrapping>
           <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} style={styles.reference}>
             {reference}
           </Text>
@@ -81,10 +81,9 @@ export function CaseSummary({labCase, today, isPatientHidden, ...touchableProps}
 
 const styles = StyleSheet.create({
   summary: {flexDirection: 'row', alignItems: 'flex-start', gap: 12, padding: 12, borderRadius: RADII.card},
-  line: {rowGap: 0},
   // On a narrow screen or with large text, the status or date wraps instead of leaving these less than flexBasis.
-  heading: {flexGrow: 1, flexShrink: 1, flexBasis: 88, minWidth: 0},
-  reference: {flexGrow: 1, flexShrink: 1, flexBasis: 132, minWidth: 0},
+  heading: {flexGrow: 1, flexShrink: 1, flexBasis: 88, minWidth: 0, marginRight: 8},
+  reference: {flexGrow: 1, flexShrink: 1, flexBasis: 132, minWidth: 0, marginRight: 8},
   title: {flexShrink: 1},
   work: {fontSize: 14},
   marks: {marginTop: 6},
