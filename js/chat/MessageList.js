@@ -1,7 +1,7 @@
 import {FlashList} from '@shopify/flash-list';
 import {useCallback, useState} from 'react';
-import {StyleSheet} from 'react-native';
 import {useFormatters, useStrings} from '../strings/LocalizationProvider';
+import {createUseStyles} from '../theme/createUseStyles';
 import {SCREEN_MARGIN, SHADOWS} from '../theme/metrics';
 import {IconButton} from '../ui/IconButton';
 import {DeleteMessageSheet} from './DeleteMessageSheet';
@@ -33,6 +33,7 @@ function isBeyondFollowThreshold({contentSize, contentOffset, layoutMeasurement}
 
 /** Lists rows (from buildThreadRows), and opens at the newest. */
 export function MessageList({listRef, rows, header, onStartReached, onShowNewest}) {
+  const styles = useStyles();
   const strings = useStrings();
   const {formatDay} = useFormatters();
   const [isScrolledBack, setIsScrolledBack] = useState(false);
@@ -74,7 +75,6 @@ export function MessageList({listRef, rows, header, onStartReached, onShowNewest
       {isScrolledBack && (
         <IconButton
           icon="chevron-double-down"
-          variant="surface"
           label={strings.chat.showNewest}
           onPress={onShowNewest}
           style={styles.newestButton}
@@ -88,6 +88,12 @@ export function MessageList({listRef, rows, header, onStartReached, onShowNewest
   );
 }
 
-const styles = StyleSheet.create({
-  newestButton: {position: 'absolute', alignSelf: 'center', bottom: SCREEN_MARGIN, boxShadow: SHADOWS.floating},
-});
+const useStyles = createUseStyles(({colors}) => ({
+  newestButton: {
+    position: 'absolute',
+    alignSelf: 'center',
+    bottom: SCREEN_MARGIN,
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: SHADOWS.floating,
+  },
+}));
