@@ -55,18 +55,31 @@ it('sends once when the acknowledgement is lost', async () => {
   await expectSentOnce();
 });
 
-it('makes one request despite repeated reconnect events', async () => {
+it('makes one request despite repeated online events', async () => {
   await device.sendCase(draft, PRICE);
   const send = blockNextSend();
   device.setIsOnline(true);
   await send.reached;
   const laterFetch = jest.spyOn(global, 'fetch');
 
-  [false, true, true, false, true].forEach(device.setIsOnline);
+  [true, true, true].forEach(device.setIsOnline);
   send.release();
   await waitUntilEmpty(device);
 
   expect(laterFetch).not.toHaveBeenCalled();
+  await expectSentOnce();
+});
+
+it('sends once despite repeated reconnections during the request', async () => {
+  await device.sendCase(draft, PRICE);
+  const send = blockNextSend();
+  device.setIsOnline(true);
+  await send.reached;
+
+  [false, true, true, false, true].forEach(device.setIsOnline);
+  send.release();
+  await waitUntilEmpty(device);
+
   await expectSentOnce();
 });
 

@@ -29,7 +29,7 @@ async function processEntry({session, store}, entry) {
   if (isFirstSendAttempt && !(await markSendAttempted(store, entry))) {
     return;
   }
-  const outcome = await replayEntry(session, entry, store.getQueue());
+  const outcome = await session.runAttempt(attemptSession => replayEntry(attemptSession, entry, store.getQueue()));
   // A request in flight at sign-out may have been denied for that reason, so its entry stays queued.
   if (session.isActive()) {
     await recordOutcome(store, entry, outcome);

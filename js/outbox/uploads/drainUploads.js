@@ -30,7 +30,10 @@ async function runUpload(context, upload) {
     }
   } catch (cause) {
     const error = normalizeError(cause);
-    setUploadError(context.store, storagePath, error);
+    // An abandoned attempt must not mark the photo as failed while its retry is running.
+    if (context.session.isActive()) {
+      setUploadError(context.store, storagePath, error);
+    }
     if (entry.photo && isUploadRefusal(error)) {
       await enqueueResult(context, storagePath, buildPhotoEntry('savePhoto', {...entry.photo, uploadState: 'failed'}));
     }
@@ -63,23 +66,22 @@ function getRunnableUploads({queue, uploadErrors}) {
   return uploads.filter(upload => !upload.entry.message || upload === findFirstOfThread(upload.entry.message));
 }
 
-function listUploadTasks(context) {
-  const state = context.store.getState();
+function listUploadTasks(state) {
   return [
-    ...getRunnableUploads(state).map(upload => ({key: upload.entry.id, run: () => runUpload(context, upload)})),
-    ...state.queue.removals.map(storagePath => ({key: storagePath, run: () => runRemoval(context, storagePath)})),
+    ...getRunnableUploads(state).map(upload => ({key: upload.entry.id, run: context => runUpload(context, upload)})),
+    ...state.queue.removals.map(storagePath => ({key: storagePath, run: context => runRemoval(context, storagePath)})),
   ];
 }
 
 /** Attempts each upload and removal once. Rejects if any of them failed. */
 export async function drainUploads(context) {
   const attemptedKeys = new Set();
-  const findNextTask = () => listUploadTasks(context).find(({key}) => !attemptedKeys.has(key));
+  const findNextTask = () => listUploadTasks(context.store.getState()).find(({key}) => !attemptedKeys.has(key));
   const errors = [];
   while (context.session.canRun() && findNextTask()) {
     const {key, run} = findNextTask();
     attemptedKeys.add(key);
-    await run().catch(error => errors.push(error));
+    await context.session.runAttempt(session => run({...context, session})).catch(error => errors.push(error));
   }
   if (errors.length > 0) {
     throw errors[0];
