@@ -35,7 +35,8 @@ export function normalizeDraft(input) {
     status: 'draft',
     teeth: getLinesTeeth(draft.draftLines),
     searchPrefixes: getSearchPrefixes(`${draft.patientName} ${draft.labName}`),
-    updatedAt: Date.now(),
+    // An edit is always later than the version that it changes, even if that version's device has a faster clock.
+    updatedAt: Math.max(Date.now(), draft.updatedAt + 1),
   };
 }
 

@@ -1,3 +1,4 @@
+import {DAY_MS} from '../../../functions/domain/dates';
 import {readDocument} from '../../../test/support/adminDocuments';
 import {createScenario} from '../../../test/support/fixtures';
 import {suspendFirestore} from '../../services/firestoreNetwork';
@@ -63,6 +64,42 @@ it.each([
   await expireConfirmedEntries({store: device.store, session: startSession(device.services, scenario.dentist)});
 
   expect(device.store.getState().confirmedEntries).toHaveLength(expectedCount);
+});
+
+it('keeps another device’s later save when an earlier one arrives after it', async () => {
+  await device.saveDraft({...draft, notes: 'Started offline'});
+  const otherDevice = await launchDevice(scenario.dentist);
+  await otherDevice.saveDraft({...draft, notes: 'Finished on the web'});
+  await waitUntilEmpty(otherDevice);
+
+  await reconnectAndDrain(device);
+
+  expect(await readDocument(`cases/${draft.id}`)).toMatchObject({notes: 'Finished on the web'});
+});
+
+it('saves an edit of a draft that was stored by a device with a faster clock', async () => {
+  await device.saveDraft({...draft, updatedAt: Date.now() + DAY_MS});
+  await reconnectAndDrain(device);
+
+  await device.saveDraft({...(await readDocument(`cases/${draft.id}`)), notes: 'Edited'});
+  await waitUntilEmpty(device);
+
+  expect(await readDocument(`cases/${draft.id}`)).toMatchObject({notes: 'Edited'});
+});
+
+it('does not recreate a draft that another device deletes during an upload', async () => {
+  const uploads = blockUploads(device);
+  device.setIsOnline(true);
+  await device.addPhoto(draft.id, await createPickedPhoto());
+  await uploads.reached;
+  const otherDevice = await launchDevice(scenario.dentist);
+  await otherDevice.deleteDraft(draft);
+  await waitUntilEmpty(otherDevice);
+
+  uploads.release();
+  await waitUntilEmpty(device);
+
+  expect(await readPracticeCases(scenario)).toEqual([]);
 });
 
 describe('when another device sends the case', () => {

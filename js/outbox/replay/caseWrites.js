@@ -25,7 +25,11 @@ export function saveDraft(session, {documentId, draft}) {
     if (isSent(stored)) {
       return {conflictingCase: stored};
     }
-    transaction.set(reference, buildDraftDocument(session.getUser(), draft, stored?.draftPhotos ?? []));
+    // A save that waited in an offline device's queue can arrive after a later one from another device.
+    const isSuperseded = stored !== null && stored.updatedAt > draft.updatedAt;
+    if (!isSuperseded) {
+      transaction.set(reference, buildDraftDocument(session.getUser(), draft, stored?.draftPhotos ?? []));
+    }
     return {};
   });
 }
@@ -50,15 +54,23 @@ async function updateSentPhoto(session, sentCase, {id, uploadState}) {
 }
 
 export async function savePhoto(session, {documentId, photo, queuedAt}) {
-  const sentCase = await transactDocument(session, `cases/${documentId}`, ({stored, transaction, reference}) => {
-    if (isSent(stored)) {
-      return stored;
-    }
-    const draft = stored ?? createEmptyDraft(documentId, queuedAt);
-    transaction.set(reference, buildDraftDocument(session.getUser(), draft, upsertPhoto(draft.draftPhotos, photo)));
-    return null;
-  });
-  return sentCase ? updateSentPhoto(session, sentCase, photo) : {};
+  const {sentCase, removedPaths} = await transactDocument(
+    session,
+    `cases/${documentId}`,
+    ({stored, transaction, reference}) => {
+      if (isSent(stored)) {
+        return {sentCase: stored};
+      }
+      // An upload starts after its photo was stored, so another device has deleted the draft together with this photo.
+      if (stored === null && photo.uploadState !== 'pending') {
+        return {removedPaths: [photo.storagePath]};
+      }
+      const draft = stored ?? createEmptyDraft(documentId, queuedAt);
+      transaction.set(reference, buildDraftDocument(session.getUser(), draft, upsertPhoto(draft.draftPhotos, photo)));
+      return {};
+    },
+  );
+  return sentCase ? updateSentPhoto(session, sentCase, photo) : {removedPaths};
 }
 
 export function removePhoto(session, {documentId, photo}) {
