@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {NavigationIndependentTree} from '@react-navigation/native';
 import {render} from '@testing-library/react-native';
 import {deleteApp} from 'firebase/app';
 import {Linking} from 'react-native';
@@ -18,13 +19,14 @@ function createDevice() {
  * Renders the whole phone app against the emulators, signed in as account if one is given, and opened by the deep link
  * cuspline://{path} if one is given. Returns {device, services, view}, where view has this app's queries.
  */
-export async function launchApp({account, path, device = createDevice()} = {}) {
-  const services = createDevServices({...device, project: TEST_PROJECT, getMode: fakeName => device.modes[fakeName]});
+export async function launchApp({account, path, device = createDevice(), project = TEST_PROJECT} = {}) {
+  const services = createDevServices({...device, project, getMode: fakeName => device.modes[fakeName]});
   if (account) {
     await signIn(services, account);
   }
   Linking.getInitialURL.mockResolvedValue(path ? `cuspline://${path}` : null);
-  return {device, services, view: render(<App services={services} />)};
+  // React Navigation reports a conflict when two rendered apps handle links, unless each is independent.
+  return {device, services, view: render(<App services={services} />, {wrapper: NavigationIndependentTree})};
 }
 
 /** Ends the app's process: everything is lost except the device's storage. */
