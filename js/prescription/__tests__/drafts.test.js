@@ -139,7 +139,7 @@ describe('a stored draft', () => {
     await restartApp(app, {path: `prescriptions/${draft.id}`});
 
     expect(await screen.findByText('lower left first molar')).toBeOnTheScreen();
-    expect(screen.getByRole('button', {name: 'Send'})).toBeEnabled();
+    await waitFor(() => expect(screen.getByRole('button', {name: 'Send'})).toBeEnabled());
   });
 
   it('is sent with its photos from another device', async () => {

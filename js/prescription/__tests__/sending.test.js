@@ -1,4 +1,5 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {trigger} from 'react-native-haptic-feedback';
 import {setIsConnected} from '../../../test/nativeModules/netInfo';
 import {readDocument, updateDocument} from '../../../test/support/adminDocuments';
 import {findTimelineEntry} from '../../../test/support/caseDetail';
@@ -58,13 +59,19 @@ it('sends a crown for a recent patient in 8 taps from Home', async () => {
 it('sends one case after a double tap on Send', async () => {
   await startCrownPrescription(scenario);
   await pressButton('Review');
-  const sendButton = await screen.findByRole('button', {name: 'Send'});
+  const sendButton = await screen.findByRole('button', {name: 'Send', disabled: false});
 
   fireEvent.press(sendButton);
   fireEvent.press(sendButton);
 
   await findTimelineEntry('Sent');
   expect(await readPracticeCases(scenario.dentist)).toMatchObject([{status: 'sent', caseNumber: 1001}]);
+});
+
+it('confirms Send with haptic feedback', async () => {
+  await queueCrownOffline();
+
+  await waitFor(() => expect(trigger).toHaveBeenLastCalledWith('notificationSuccess'));
 });
 
 it('keeps the step and the input through a token refresh', async () => {
@@ -109,7 +116,7 @@ it('returns a queued send to the form when it is taken back', async () => {
   await pressButton('Back to Draft');
 
   expect(await findStep('Review')).toBeOnTheScreen();
-  expect(screen.getByRole('button', {name: 'Send'})).toBeEnabled();
+  await waitFor(() => expect(screen.getByRole('button', {name: 'Send'})).toBeEnabled());
 });
 
 it('opens a refused send at the flagged field, with the reason', async () => {

@@ -3,7 +3,6 @@ import {triggerHaptic} from '../../../src/components/Haptics';
 import {PhotoImportProgress} from '../../photos/PhotoImportProgress';
 import {useStrings} from '../../strings/LocalizationProvider';
 import {getValidationMessage} from '../../strings/messages';
-import {Button} from '../../ui/Button';
 import {Notice} from '../../ui/Notice';
 import {useAction} from '../../ui/useAction';
 import {usePrescription} from '../form/PrescriptionContext';
@@ -11,6 +10,7 @@ import {findFirstInvalidPosition} from '../form/steps';
 import {findLineError, validatePrescription} from '../form/validation';
 import {StepScreen} from '../layout/StepScreen';
 import {PrescriptionSummary} from './PrescriptionSummary';
+import {SendButton} from './SendButton';
 
 export function ReviewStep({photos, photoImport}) {
   const strings = useStrings();
@@ -44,15 +44,7 @@ export function ReviewStep({photos, photoImport}) {
 
   return (
     <StepScreen
-      footer={
-        <Button
-          icon="send-outline"
-          label={strings.prescription.send}
-          isBusy={sendAction.isPending}
-          disabled={photoImport.isProcessing}
-          onPress={submitForm}
-        />
-      }>
+      footer={<SendButton isBusy={sendAction.isPending} disabled={photoImport.isProcessing} onPress={submitForm} />}>
       <PhotoImportProgress photoImport={photoImport} />
       <PrescriptionSummary
         values={values}
