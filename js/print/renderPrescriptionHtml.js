@@ -1,7 +1,7 @@
 import Mustache from 'mustache';
 import {describeAmendment} from '../cases/detail/amendments/describeAmendment';
 import {describeEnclosures, formatPatientDetails, formatRemakeReason} from '../cases/detail/describePrescription';
-import {describeDetails, formatShade} from '../restorations/describeLine';
+import {describeDetails, formatPontics, formatShade} from '../restorations/describeLine';
 import {renderChartSvg} from '../teeth/renderChartSvg';
 import {joinDetails} from '../utilities/joinDetails';
 import {PRESCRIPTION_TEMPLATE} from './prescriptionTemplate';
@@ -29,13 +29,13 @@ function describeFacts({sentAt, dueDate, proposedDueDate, completedAt, remakeOf}
 }
 
 function describePrintedLine(line, {strings, toothFormatters}) {
-  const {itemName, teeth, ponticTeeth, quantity, shade} = line;
+  const {itemName, teeth, quantity, shade} = line;
   const {formatTeeth, formatToothNumbers, formatTeethInWords} = toothFormatters;
   return {
     itemName,
     summary: joinDetails(
       formatTeeth(teeth),
-      ponticTeeth.length > 0 && strings.restorations.pontics(ponticTeeth.length, formatToothNumbers(ponticTeeth)),
+      formatPontics(line, strings, formatToothNumbers),
       strings.restorations.quantity(quantity),
     ),
     teethInWords: formatTeethInWords(teeth),

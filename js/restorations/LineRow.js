@@ -5,6 +5,7 @@ import {ArchThumbnail} from '../teeth/ArchThumbnail';
 import {useToothFormatters} from '../teeth/useToothFormatters';
 import {Column, Row} from '../ui/Layout';
 import {Text} from '../ui/Text';
+import {formatPontics} from './describeLine';
 import {LineDetails} from './LineDetails';
 import {ShadeChip} from './ShadeChip';
 
@@ -14,16 +15,16 @@ export function isLinePriced(line, currency) {
 
 /** One restoration: a line or a line summary. Amounts need currency and line.unitPriceSnapshot. */
 export function LineRow({line, currency, action}) {
-  const strings = useStrings().restorations;
+  const strings = useStrings();
   const {formatPrice} = useFormatters();
   const {formatTeeth, formatToothNumbers, formatTeethInWords} = useToothFormatters();
-  const {teeth, ponticTeeth, quantity} = line;
+  const {teeth, quantity} = line;
   const isPriced = isLinePriced(line, currency);
   const summaryParts = [
     formatTeeth(teeth),
-    ponticTeeth.length > 0 && strings.pontics(ponticTeeth.length, formatToothNumbers(ponticTeeth)),
+    formatPontics(line, strings, formatToothNumbers),
     isPriced && `${quantity}\u00a0×\u00a0${formatPrice(line.unitPriceSnapshot, currency)}`,
-    !isPriced && quantity > 1 && strings.quantity(quantity),
+    !isPriced && quantity > 1 && strings.restorations.quantity(quantity),
   ];
   return (
     <Column gap={10}>

@@ -6,6 +6,7 @@ import {STUMP_GUIDE_NAMES, TOOTH_GUIDE_NAMES} from '../clinicalOptions/shadeGuid
 import {useStrings} from '../strings/LocalizationProvider';
 import {Button} from '../ui/Button';
 import {Card} from '../ui/Card';
+import {ConfirmSheet} from '../ui/ConfirmSheet';
 import {FieldError} from '../ui/forms/FieldError';
 import {Row} from '../ui/Layout';
 import {Text} from '../ui/Text';
@@ -17,12 +18,13 @@ const CLEARED_ZONES = Object.fromEntries(TOOTH_SHADE_FIELDS.map(zone => [zone, '
 
 /** Edits the form's `${prefix}shade`, and the zone shades in `${prefix}details` when restorationType uses them. */
 export function ShadeCard({control, prefix = '', restorationType}) {
-  const strings = useStrings().restorations;
+  const {restorations: strings, prescription: prescriptionStrings} = useStrings();
   const body = useController({control, name: `${prefix}shade`});
   const {field: detailsField} = useController({control, name: `${prefix}details`});
   // detailsField.value does not follow changes to nested fields.
   const details = useWatch({control, name: detailsField.name});
   const [chosenZone, setChosenZone] = useState(null);
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const isMapShown = canHaveZones(restorationType) && (chosenZone !== null || hasZoneShades(details));
   const zone = isMapShown && chosenZone ? chosenZone : BODY_ZONE;
   const isBodyZone = zone === BODY_ZONE;
@@ -31,7 +33,10 @@ export function ShadeCard({control, prefix = '', restorationType}) {
   function removeZones() {
     detailsField.onChange({...details, ...CLEARED_ZONES});
     setChosenZone(null);
+    setIsConfirmingRemoval(false);
   }
+
+  const requestZoneRemoval = () => (hasZoneShades(details) ? setIsConfirmingRemoval(true) : removeZones());
 
   return (
     <Card>
@@ -43,7 +48,7 @@ export function ShadeCard({control, prefix = '', restorationType}) {
           <Button
             variant="text"
             label={isMapShown ? strings.removeZones : strings.addZones}
-            onPress={isMapShown ? removeZones : () => setChosenZone(BODY_ZONE)}
+            onPress={isMapShown ? requestZoneRemoval : () => setChosenZone(BODY_ZONE)}
             style={styles.action}
           />
         )}
@@ -62,6 +67,15 @@ export function ShadeCard({control, prefix = '', restorationType}) {
         guideNames={zone === 'stumpShade' ? STUMP_GUIDE_NAMES : TOOTH_GUIDE_NAMES}
         isOptional={!isBodyZone}
       />
+      {isConfirmingRemoval && (
+        <ConfirmSheet
+          title={strings.removeZonesTitle}
+          message={strings.removeZonesMessage}
+          confirmLabel={prescriptionStrings.remove}
+          onConfirm={removeZones}
+          onClose={() => setIsConfirmingRemoval(false)}
+        />
+      )}
     </Card>
   );
 }

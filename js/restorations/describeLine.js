@@ -4,6 +4,14 @@ export function formatShade(shade, strings) {
   return shade === NO_SHADE ? strings.restorations.noShade : shade;
 }
 
+/** A bridge without pontics is named as splinted, since its teeth alone would read as separate restorations. */
+export function formatPontics({groupKind, ponticTeeth}, strings, formatToothNumbers) {
+  if (ponticTeeth.length > 0) {
+    return strings.restorations.pontics(ponticTeeth.length, formatToothNumbers(ponticTeeth));
+  }
+  return groupKind === 'bridge' ? strings.restorations.splinted : '';
+}
+
 function formatFieldValue(field, value, strings) {
   if (!value) {
     return strings.restorations.notSet;

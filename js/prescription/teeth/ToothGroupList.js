@@ -1,3 +1,4 @@
+import {formatPontics} from '../../restorations/describeLine';
 import {useStrings} from '../../strings/LocalizationProvider';
 import {useToothFormatters} from '../../teeth/useToothFormatters';
 import {IconButton} from '../../ui/IconButton';
@@ -9,10 +10,9 @@ import {joinDetails} from '../../utilities/joinDetails';
 function ToothGroupRow({line, onRemove}) {
   const strings = useStrings();
   const {formatGroupTitle, formatToothNumbers, formatTeethInWords} = useToothFormatters();
-  const {itemName, teeth, ponticTeeth} = line;
+  const {itemName, teeth} = line;
   const title = formatGroupTitle(line);
-  const ponticsText =
-    ponticTeeth.length > 0 && strings.restorations.pontics(ponticTeeth.length, formatToothNumbers(ponticTeeth));
+  const ponticsText = formatPontics(line, strings, formatToothNumbers);
   return (
     <ListRow
       title={title}

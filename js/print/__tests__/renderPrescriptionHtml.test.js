@@ -101,3 +101,12 @@ it.each([
   expect(html).toContain('&lt;b&gt;bold &amp; {{caseNumber}}');
   expect(html).not.toContain('<b>');
 });
+
+it.each([
+  ['bridge', 'FDI 14, 15 · splinted, no pontics · quantity'],
+  ['single', 'FDI 14, 15 · quantity'],
+])('describes two adjacent teeth of groupKind %s as "%s"', (groupKind, expectedText) => {
+  const line = {...LINE, groupKind, teeth: [15, 14], ponticTeeth: [], quantity: 2};
+
+  expect(renderHtml({lines: [line]})).toContain(expectedText);
+});

@@ -3,16 +3,17 @@ import {createFormControl, useForm} from 'react-hook-form';
 import {detailsSchema} from '../../../functions/domain/designDetails';
 import {enterText, pressButton, pressControl} from '../../../test/support/interactions';
 import {renderComponent} from '../../../test/support/renderComponent';
+import {ToastProvider} from '../../ui/toast/ToastProvider';
 import {DesignDetailsFields} from '../DesignDetailsFields';
 import {ShadeCard} from '../ShadeCard';
 
 function LineForm({formControl, restorationType}) {
   const {control} = useForm({formControl});
   return (
-    <>
+    <ToastProvider>
       <ShadeCard control={control} prefix="lines.0." restorationType={restorationType} />
       <DesignDetailsFields control={control} prefix="lines.0." restorationType={restorationType} />
-    </>
+    </ToastProvider>
   );
 }
 
@@ -118,12 +119,22 @@ describe('zones', () => {
     expect(form.getDetails()).toEqual({});
   });
 
+  it('keeps the zones when their removal is cancelled', async () => {
+    const form = await renderLineForm('crown', {details: {stumpShade: 'ND2'}});
+    await pressButton('Use one shade');
+
+    await pressButton('Cancel');
+
+    expect(form.getDetails()).toEqual({stumpShade: 'ND2'});
+  });
+
   it('keeps the other details when the zones are removed', async () => {
     const form = await renderLineForm('crown', {details: {cervicalShade: 'A3', stumpShade: 'ND2'}});
     await pressButton(/^Design details/);
     await pressRadios('Chamfer');
 
     await pressButton('Use one shade');
+    await pressButton('Remove');
 
     expect(form.getDetails()).toEqual({margin: 'chamfer'});
   });

@@ -1,5 +1,6 @@
 export const restorations = {
   total: 'Total',
+  splinted: 'splinted, no pontics',
   pontics: (count, numbers) => `${count === 1 ? 'pontic' : 'pontics'} ${numbers}`,
   quantity: count => `quantity\u00a0${count}`,
   notSet: 'Not set',
@@ -15,6 +16,8 @@ export const restorations = {
   },
   addZones: 'Add zones or stump',
   removeZones: 'Use one shade',
+  removeZonesTitle: 'Remove the zone shades?',
+  removeZonesMessage: 'The cervical, incisal and stump shades will be removed. The body shade stays.',
   zone: 'Zone to shade',
   zones: {
     cervicalShade: 'Cervical',

@@ -1,5 +1,6 @@
 export const restorations = {
   total: 'Total',
+  splinted: 'ferulizados, sin pónticos',
   pontics: (count, numbers) => `${count === 1 ? 'póntico' : 'pónticos'} ${numbers}`,
   quantity: count => `cantidad\u00a0${count}`,
   notSet: 'Sin indicar',
@@ -15,6 +16,8 @@ export const restorations = {
   },
   addZones: 'Zonas o muñón',
   removeZones: 'Un solo color',
+  removeZonesTitle: '¿Quitar los colores por zona?',
+  removeZonesMessage: 'Se quitarán los colores cervical, incisal y del muñón. El color del cuerpo se conserva.',
   zone: 'Zona que definir',
   zones: {
     cervicalShade: 'Cervical',

@@ -1,5 +1,6 @@
 export const restorations = {
   total: 'Total',
+  splinted: 'solidarisées, sans intermédiaire',
   pontics: (count, numbers) => `${count === 1 ? 'intermédiaire' : 'intermédiaires'} ${numbers}`,
   quantity: count => `quantité\u00a0${count}`,
   notSet: 'Non précisé',
@@ -15,6 +16,9 @@ export const restorations = {
   },
   addZones: 'Zones ou moignon',
   removeZones: 'Une seule teinte',
+  removeZonesTitle: 'Retirer les teintes par zone ?',
+  removeZonesMessage:
+    'Les teintes cervicale, incisale et du moignon seront retirées. La teinte du corps est conservée.',
   zone: 'Zone à définir',
   zones: {
     cervicalShade: 'Collet',
