@@ -1,3 +1,4 @@
+import {DeleteAccountButton} from '../profile/deletion/DeleteAccountButton';
 import {useStrings} from '../strings/LocalizationProvider';
 import {Button} from '../ui/Button';
 import {Column} from '../ui/Layout';
@@ -17,6 +18,7 @@ export function UnregisteredScreen({navigation}) {
       </Column>
       <Button label={strings.account.joinWithCode} variant="tonal" onPress={() => navigation.navigate('JoinLab')} />
       <SignedInFooter />
+      <DeleteAccountButton />
     </BrandScreen>
   );
 }

@@ -1,5 +1,6 @@
 import {signedOutRoutes} from '../account/accountRoutes';
 import {useIdentity} from '../account/session/SessionProvider';
+import {useSharedFileCleanup} from '../account/session/useSharedFileCleanup';
 import {QueryProvider} from '../services/queries/QueryProvider';
 import {SplashScreen} from '../ui/screen/SplashScreen';
 import {GateNavigator} from './GateNavigator';
@@ -9,6 +10,7 @@ import {SignedInApp} from './SignedInApp';
 export function SessionGate() {
   const identity = useIdentity();
   const pendingLinkPath = usePendingLinkPath(identity?.orgId);
+  useSharedFileCleanup(identity);
   if (identity === undefined) {
     return <SplashScreen />;
   }

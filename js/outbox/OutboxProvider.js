@@ -1,13 +1,14 @@
 import {createContext, useCallback, useContext, useEffect, useMemo, useState} from 'react';
 import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
-import {createLocalFiles} from '../../src/components/LocalFiles';
 import {useTabLock} from '../../src/components/TabLock';
 import {useServices} from '../services/ServicesProvider';
 import {SplashScreen} from '../ui/screen/SplashScreen';
 import {createOutbox} from './createOutbox';
 import {OtherTabScreen} from './OtherTabScreen';
 import {UnreadableOutboxScreen} from './UnreadableOutboxScreen';
+import {UnsupportedBrowserScreen} from './UnsupportedBrowserScreen';
+import {createOutboxFiles} from './uploads/photoFiles';
 import {useOutboxReplay} from './useOutboxReplay';
 
 const OutboxContext = createContext(null);
@@ -20,7 +21,7 @@ function LoadedOutboxProvider({outbox, user, isPaused, children}) {
 
 function OutboxLoader({user, ...providerProps}) {
   const services = useServices();
-  const [outbox] = useState(() => createOutbox({services, user, localFiles: createLocalFiles(`outbox-${user.id}`)}));
+  const [outbox] = useState(() => createOutbox({services, user, localFiles: createOutboxFiles(user.id)}));
   const [loadStatus, setLoadStatus] = useState('loading');
   const loadOutbox = useCallback(() => {
     setLoadStatus('loading');
@@ -43,8 +44,11 @@ function OutboxLoader({user, ...providerProps}) {
 }
 
 /** Renders children once this tab holds the lock on user's outbox and has loaded it. */
-export function OutboxProvider({user, ...providerProps}) {
+export function OutboxProvider({user, onSignOut, ...providerProps}) {
   const {lockStatus, takeOver} = useTabLock(`outbox-${user.id}`);
+  if (lockStatus === 'unavailable') {
+    return <UnsupportedBrowserScreen onSignOut={onSignOut} />;
+  }
   if (lockStatus === 'blocked') {
     return <OtherTabScreen onTakeOver={takeOver} />;
   }

@@ -68,10 +68,6 @@ export function createOutbox({services, localFiles, user}) {
       ...createPhotoOperations(context),
       ...createMessageOperations(context, retryUpload),
       retryUpload,
-      async clear() {
-        await store.deleteQueue();
-        await deleteOrphanedFiles(localFiles, []);
-      },
     },
 
     async load() {

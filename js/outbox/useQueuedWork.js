@@ -48,8 +48,8 @@ export function useUpload(storagePath) {
 
 /** Counts the patients, cases and messages with unsent work. A refused message may be in a thread that is gone. */
 export function useUnsentCount() {
-  return useOutboxState(({queue}) => {
-    const entries = getUnsentEntries(queue).filter(({message, refusal}) => !(message && refusal));
+  return useOutboxState(({queue, uploadErrors}) => {
+    const entries = getUnsentEntries(queue).filter(entry => !(entry.message && getMessageRefusal(entry, uploadErrors)));
     return new Set(entries.map(entry => entry.documentId)).size;
   });
 }

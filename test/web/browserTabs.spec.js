@@ -34,3 +34,11 @@ test('a second tab takes over with the first tab’s open draft', async ({page, 
   await expect(getVisibleText(secondTab, 'Keep the diastema')).toBeVisible();
   await expect(getVisibleText(page, OTHER_TAB_TITLE)).toBeVisible();
 });
+
+test('a browser without Web Locks says why the app cannot open', async ({page}) => {
+  await page.addInitScript('delete Navigator.prototype.locks');
+
+  await openApp(page, (await createScenario()).dentist);
+
+  await expect(getVisibleText(page, 'Cuspline needs a secure connection')).toBeVisible();
+});

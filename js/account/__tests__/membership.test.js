@@ -1,12 +1,13 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {createEmployee, createLabOwner, createLogin, generateCredentials} from '../../../test/support/accounts';
-import {readCollection, updateDocument} from '../../../test/support/adminDocuments';
+import {readCollection, readDocument, updateDocument} from '../../../test/support/adminDocuments';
 import {createCase, getAssigneeFields} from '../../../test/support/cases';
 import {callAs} from '../../../test/support/clients';
 import {createScenario} from '../../../test/support/fixtures';
 import {enterText, pressButton} from '../../../test/support/interactions';
 import {launchApp} from '../../../test/support/phoneApp';
 import {enterCredentials, findSelectedTab} from '../../../test/support/session';
+import {getOutboxStorageKey} from '../../outbox/state/outboxStore';
 
 async function createInvite() {
   const labOwner = await createLabOwner();
@@ -86,6 +87,7 @@ describe('an employee who is removed while the app is open', () => {
     const {device} = await launchApp({account: employee});
     await screen.findByText('Maria Santos');
     await waitFor(async () => expect(await device.storage.getItem('query-cache')).toContain('Maria Santos'));
+    await device.storage.setItem(`${getOutboxStorageKey(employee.userId)}:unsent-text:case-1`, 'The margin is unclear');
     await callAs(scenario.labOwner, 'removeEmployee', {employeeId: employee.userId});
     await waitFor(async () => expect(await device.storage.getItem('session')).toContain('"orgId":null'));
     return {employee, device};
@@ -102,6 +104,23 @@ describe('an employee who is removed while the app is open', () => {
     const {device} = await launchAndRemoveEmployee();
 
     await waitFor(async () => expect(String(await device.storage.getItem('query-cache'))).not.toContain('Santos'));
+  });
+
+  it('has the unsent work cleared from the device', async () => {
+    const {device} = await launchAndRemoveEmployee();
+
+    await waitFor(async () => expect(String(await device.storage.getAllKeys())).not.toContain('outbox'));
+  });
+
+  it('can delete the account', async () => {
+    const {employee} = await launchAndRemoveEmployee();
+    await pressButton('Delete account');
+    await enterText('Password', employee.password);
+
+    await pressButton('Delete for good');
+
+    await screen.findByRole('button', {name: 'Sign in'});
+    expect(await readDocument(`users/${employee.userId}`)).toBeNull();
   });
 
   it('joins another lab with a new code', async () => {

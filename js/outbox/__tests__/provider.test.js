@@ -186,6 +186,16 @@ it('counts a case with several queued changes once', async () => {
   expect(probe.value).toBe(1);
 });
 
+it('does not count a message whose photo was refused', async () => {
+  jest.spyOn(services.mediaStore, 'upload').mockRejectedValue(new AppError('media-refused', 'Refused'));
+  const useThreadState = caseId => ({messages: useQueuedMessages(caseId), unsentCount: useUnsentCount()});
+  const probe = await renderLoadedProbe(useThreadState, {input: 'case-1'});
+
+  await probe.sendMessage({caseId: 'case-1', photo: await createPickedPhoto()});
+
+  await waitForValue(probe, {messages: [{sync: {state: 'refused'}}], unsentCount: 0});
+});
+
 describe('useUpload', () => {
   async function renderUpload() {
     const probe = await renderLoadedProbe(useUpload);

@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {setIsDiskFull} from '../../../test/nativeModules/fileSystem';
 import {readDocument} from '../../../test/support/adminDocuments';
 import {createScenario} from '../../../test/support/fixtures';
+import {deleteOutbox} from '../deleteOutbox';
 import {launchDevice, reconnectAndDrain} from './support/device';
 import {buildDraft, createPickedPhoto, readMessages, readPracticeCases, readUploadStates} from './support/documents';
 import {failWrite} from './support/faults';
@@ -110,7 +111,7 @@ it('clears the queue, its archives and its files', async () => {
   await device.store.archiveQueue();
   await device.addPhoto(draft.id, await createPickedPhoto());
 
-  await device.clear();
+  await deleteOutbox(storage, scenario.dentist.userId, device.localFiles);
 
   expect((await storage.getAllKeys()).filter(key => key.startsWith('outbox'))).toEqual([]);
   expect(await device.localFiles.listFileNames()).toEqual([]);

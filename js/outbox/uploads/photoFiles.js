@@ -1,6 +1,11 @@
 import {getThumbnailPath} from '../../../functions/domain/photoPaths';
+import {createLocalFiles} from '../../../src/components/LocalFiles';
 import {generateId} from '../../utilities/generateId';
 import {rejectAsStorageFull} from '../state/outboxStore';
+
+export function createOutboxFiles(userId) {
+  return createLocalFiles(`outbox-${userId}`);
+}
 
 /** Returns the thumbnail's path, then the photo's. */
 export function getVariantPaths(photoPath) {

@@ -1,5 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {CachesDirectoryPath, readdir} from 'react-native-fs';
 import {createLocalFiles} from '../../../src/components/LocalFiles';
+import {shareFile} from '../../../src/components/Share';
 import {createDentist, createEmployee, createLabOwner, lapseSubscription} from '../../../test/support/accounts';
 import {readDocument} from '../../../test/support/adminDocuments';
 import {createCase, createCases} from '../../../test/support/cases';
@@ -29,6 +31,16 @@ async function submitDeletion(password) {
   await enterText('Password', password);
   await pressButton('Delete for good');
 }
+
+it('deletes shared files from the device on signing out', async () => {
+  await launchApp({account: await createLabOwner(), path: 'profile'});
+  await screen.findByText('Preferences');
+  await shareFile({fileName: 'Revenue.csv', mimeType: 'text/csv', content: 'Maria Santos'});
+
+  await pressButton('Sign out');
+
+  await waitFor(async () => expect(await readdir(CachesDirectoryPath)).toEqual([]));
+});
 
 describe('signing out with unsent work', () => {
   it('warns first', async () => {

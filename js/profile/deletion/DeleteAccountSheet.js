@@ -1,7 +1,7 @@
 import {reauthenticationSchema} from '../../../functions/domain/account';
-import {useAccount} from '../../account/AccountProvider';
 import {createFieldErrorHandler} from '../../account/fields/createFieldErrorHandler';
 import {PasswordField} from '../../account/fields/PasswordField';
+import {useIdentity} from '../../account/session/SessionProvider';
 import {useStrings} from '../../strings/LocalizationProvider';
 import {Button} from '../../ui/Button';
 import {ButtonRow} from '../../ui/ButtonRow';
@@ -16,7 +16,7 @@ export function DeleteAccountSheet({onClose}) {
   const strings = useStrings();
   const texts = strings.profile.deletion;
   const showToast = useShowToast();
-  const {user} = useAccount();
+  const {email} = useIdentity();
   const form = useSchemaForm(reauthenticationSchema, {password: ''});
   const deleteAction = useAction(useDeleteAccount(), {
     onSuccess: () => showToast(texts.done),
@@ -37,7 +37,7 @@ export function DeleteAccountSheet({onClose}) {
           />
         </ButtonRow>
       }>
-      <Text color="onSurfaceVariant">{texts.confirmMessage(user.email)}</Text>
+      <Text color="onSurfaceVariant">{texts.confirmMessage(email)}</Text>
       <PasswordField control={form.control} enterKeyHint="done" />
     </Sheet>
   );

@@ -1,6 +1,6 @@
 import {isLoginDeleted, reauthenticate, signOut} from '../../account/authentication';
 import {useSessionStore} from '../../account/session/SessionProvider';
-import {useOutbox} from '../../outbox/OutboxProvider';
+import {deleteOutbox} from '../../outbox/deleteOutbox';
 import {callFunction} from '../../services/callFunction';
 
 async function requestDeletion({firebase}, user) {
@@ -17,15 +17,14 @@ async function requestDeletion({firebase}, user) {
 /** Returns the action that deletes the account and its queued work. It completes after its screen has unmounted. */
 export function useDeleteAccount() {
   const sessionStore = useSessionStore();
-  const outbox = useOutbox();
 
   return async function deleteAccount(services, {password}) {
     const {user} = await reauthenticate(services, password);
     sessionStore.setState({isDeleting: true});
     try {
       await requestDeletion(services, user);
-      await outbox.clear();
       await signOut(services);
+      await deleteOutbox(services.storage, user.uid);
     } finally {
       sessionStore.setState({isDeleting: false});
     }

@@ -5,6 +5,10 @@ export const outbox = {
     message: 'It works in one tab at a time, so that nothing is sent twice. Your drafts and unsent work come with you.',
     takeOver: 'Use this tab',
   },
+  unsupportedBrowser: {
+    title: 'Cuspline needs a secure connection',
+    message: 'Open it at an address that starts with https://, in an up-to-date browser that allows site data.',
+  },
   unreadable: {
     title: 'Your unsent work could not be opened',
     message: 'It may have been saved by a newer version of Cuspline. Update the app, then try again.',

@@ -6,6 +6,11 @@ export const outbox = {
       'Funciona en una sola pestaña a la vez para no enviar nada dos veces. Sus borradores y envíos pendientes se conservan.',
     takeOver: 'Usar esta pestaña',
   },
+  unsupportedBrowser: {
+    title: 'Cuspline necesita una conexión segura',
+    message:
+      'Ábralo en una dirección que empiece por https://, con un navegador actualizado que permita los datos de sitios.',
+  },
   unreadable: {
     title: 'No se han podido abrir sus envíos pendientes',
     message:

@@ -6,6 +6,11 @@ export const outbox = {
       'Il fonctionne dans un seul onglet à la fois, pour ne rien envoyer en double. Vos brouillons et envois en attente vous suivent.',
     takeOver: 'Utiliser cet onglet',
   },
+  unsupportedBrowser: {
+    title: 'Cuspline nécessite une connexion sécurisée',
+    message:
+      'Ouvrez-le à une adresse commençant par https://, dans un navigateur à jour qui autorise les données de site.',
+  },
   unreadable: {
     title: 'Impossible d’ouvrir vos envois en attente',
     message:

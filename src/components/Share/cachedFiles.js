@@ -1,4 +1,4 @@
-import {CachesDirectoryPath, exists, unlink} from 'react-native-fs';
+import {CachesDirectoryPath, exists, readdir, unlink} from 'react-native-fs';
 import Share from 'react-native-share';
 
 /** Calls createFile(path) with a vacant path in the cache directory, then opens the share sheet for that file. */
@@ -15,4 +15,11 @@ export async function shareCachedFile({fileName, mimeType, createFile}) {
     type: mimeType,
     failOnCancel: false,
   });
+}
+
+/** Deletes every shared PDF and CSV file. They outlive the share sheet, because the receiving app reads them later. */
+export async function deleteSharedFiles() {
+  const fileNames = await readdir(CachesDirectoryPath).catch(() => []);
+  const sharedNames = fileNames.filter(fileName => /\.(csv|pdf)$/.test(fileName));
+  await Promise.allSettled(sharedNames.map(fileName => unlink(`${CachesDirectoryPath}/${fileName}`)));
 }

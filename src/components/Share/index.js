@@ -2,6 +2,8 @@ import {writeFile} from 'react-native-fs';
 import Share from 'react-native-share';
 import {shareCachedFile} from './cachedFiles';
 
+export {deleteSharedFiles} from './cachedFiles';
+
 /** Resolves to 'shared' or 'dismissed'. The web implementation can also resolve to 'copied'. */
 export async function shareText(text) {
   const {success} = await Share.open({message: text, failOnCancel: false});

@@ -26,3 +26,6 @@ export async function shareFile({fileName, mimeType, content}) {
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
 }
+
+/** A download belongs to the user, and the app keeps no copy of it. */
+export async function deleteSharedFiles() {}

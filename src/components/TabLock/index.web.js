@@ -35,14 +35,19 @@ async function holdLock({lockName, isTakeover, signal, setLockStatus}) {
   }
 }
 
-/** Holds the Web Lock lockName. lockStatus is 'pending', 'held', or 'blocked' while another tab has it. */
+/**
+ * Holds the Web Lock lockName. lockStatus is 'pending', 'held', 'blocked' while another tab has it, or 'unavailable'
+ * when the browser grants no locks, as on plain HTTP.
+ */
 export function useTabLock(lockName) {
   const [lockStatus, setLockStatus] = useState('pending');
   const [takeoverCount, setTakeoverCount] = useState(0);
 
   useEffect(() => {
     const controller = new AbortController();
-    holdLock({lockName, isTakeover: takeoverCount > 0, signal: controller.signal, setLockStatus});
+    holdLock({lockName, isTakeover: takeoverCount > 0, signal: controller.signal, setLockStatus}).catch(() =>
+      setLockStatus('unavailable'),
+    );
     return () => controller.abort();
   }, [lockName, takeoverCount]);
 
