@@ -23,22 +23,27 @@ export function convertToMajorUnits(minorUnits, currency) {
   return minorUnits / 10 ** getMinorUnitDigits(currency);
 }
 
-function formatAmount(minorUnits, currency, locale, options) {
+function createAmountFormatter(currency, locale, options) {
   const digits = getMinorUnitDigits(currency);
-  return convertToMajorUnits(minorUnits, currency).toLocaleString(locale, {
+  const numberFormat = new Intl.NumberFormat(locale, {
     minimumFractionDigits: digits,
     maximumFractionDigits: digits,
     ...options,
   });
+  return minorUnits => numberFormat.format(convertToMajorUnits(minorUnits, currency));
+}
+
+export function createPriceFormatter(currency, locale) {
+  return createAmountFormatter(currency, locale, {style: 'currency', currency});
 }
 
 export function formatPrice(minorUnits, currency, locale) {
-  return formatAmount(minorUnits, currency, locale, {style: 'currency', currency});
+  return createPriceFormatter(currency, locale)(minorUnits);
 }
 
 /** Formats a price for a text field. parsePrice returns minorUnits for the result. */
 export function formatPriceInput(minorUnits, currency, locale) {
-  return formatAmount(minorUnits, currency, locale, {useGrouping: false});
+  return createAmountFormatter(currency, locale, {useGrouping: false})(minorUnits);
 }
 
 function normalizeNumberText(text) {

@@ -6,6 +6,7 @@ import {formatWorkload} from '../cases/workload';
 import {combineQueries} from '../services/queries/combineQueries';
 import {useLiveQuery} from '../services/queries/useLiveQuery';
 import {useStrings} from '../strings/LocalizationProvider';
+import {compareText} from '../utilities/compareText';
 import {getEmployeesQuery} from './employeeQueries';
 
 /** Listens to the lab's employees, sorted by name. Each has its assigned openCases, and their summary as workload. */
@@ -22,7 +23,7 @@ export function useEmployees() {
           const openCases = labCases.filter(labCase => labCase.assigneeId === user.id);
           return {...user, openCases, workload: formatWorkload(openCases, getLabToday, strings)};
         })
-        .sort((first, second) => first.displayName.localeCompare(second.displayName)),
+        .sort((first, second) => compareText(first.displayName, second.displayName)),
     [users, labCases, getLabToday, strings],
   );
   return {...query, data: employees};

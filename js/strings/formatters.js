@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import {formatPrice} from '../../functions/domain/money';
+import {createPriceFormatter} from '../../functions/domain/money';
 
 const DATE_STYLES = {
   shortDate: {day: 'numeric', month: 'short'},
@@ -20,6 +20,7 @@ const DATE_STYLES = {
 export function createFormatters(locale, strings) {
   // Constructing an Intl formatter is slow on Hermes.
   const dateFormatsByStyle = {};
+  const priceFormattersByCurrency = {};
 
   function formatInStyle(date, style) {
     dateFormatsByStyle[style] ??= new Intl.DateTimeFormat(locale, DATE_STYLES[style]);
@@ -38,6 +39,11 @@ export function createFormatters(locale, strings) {
     return isYesterday ? strings.common.yesterday : formatWithYearIfNeeded(date, 'date');
   }
 
+  function formatPrice(minorUnits, currency) {
+    priceFormattersByCurrency[currency] ??= createPriceFormatter(currency, locale);
+    return priceFormattersByCurrency[currency](minorUnits);
+  }
+
   return {
     locale,
     formatShortDate: date => formatWithYearIfNeeded(date, 'shortDate'),
@@ -51,6 +57,6 @@ export function createFormatters(locale, strings) {
     formatDay,
     formatDayAndTime: date => `${formatDay(date)}, ${formatInStyle(date, 'time')}`,
     formatNumber: (value, options) => value.toLocaleString(locale, options),
-    formatPrice: (minorUnits, currency) => formatPrice(minorUnits, currency, locale),
+    formatPrice,
   };
 }

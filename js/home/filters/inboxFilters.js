@@ -1,4 +1,5 @@
 import {isDueSoon, isOverdue} from '../../cases/dueDates';
+import {compareText} from '../../utilities/compareText';
 
 /** counterName is one of COUNTER_NAMES. assignee is {id, name}, where a null id matches the unassigned cases. */
 export const NO_FILTERS = {counterName: null, assignee: null};
@@ -32,7 +33,5 @@ export function applyFilters(cases, {counterName, assignee}, getLabToday) {
 export function listAssignees(cases) {
   const assignedCases = cases.filter(({assigneeId}) => assigneeId !== null);
   const namesById = new Map(assignedCases.map(({assigneeId, assigneeName}) => [assigneeId, assigneeName]));
-  return [...namesById]
-    .map(([id, name]) => ({id, name}))
-    .sort((first, second) => first.name.localeCompare(second.name));
+  return [...namesById].map(([id, name]) => ({id, name})).sort((first, second) => compareText(first.name, second.name));
 }

@@ -1,5 +1,6 @@
 import {useAccount} from '../../account/AccountProvider';
 import {useLiveQuery} from '../../services/queries/useLiveQuery';
+import {compareText} from '../../utilities/compareText';
 import {findServiceItem} from '../form/estimates';
 import {usePrescription} from '../form/PrescriptionContext';
 import {getTemplatesQuery} from './templateQueries';
@@ -11,5 +12,5 @@ export function useTemplates() {
   const templates = useLiveQuery(lab ? getTemplatesQuery(userId, lab.id) : null).data ?? [];
   return templates
     .map(template => ({...template, serviceItem: findServiceItem(serviceItems, template)}))
-    .sort((first, second) => first.name.localeCompare(second.name));
+    .sort((first, second) => compareText(first.name, second.name));
 }
