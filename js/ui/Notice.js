@@ -1,14 +1,17 @@
 import {StyleSheet} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {MIN_TOUCH_SIZE, RADII} from '../theme/metrics';
+import {joinDetails} from '../utilities/joinDetails';
 import {Icon} from './Icon';
 import {Column, Row} from './Layout';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {useVoiceOverAnnouncement} from './useVoiceOverAnnouncement';
 
 /** An inline message in one of the theme's tones, with an optional action {label, onPress}. */
 export function Notice({icon, title, message, tone = 'progress', action, style, ...viewProps}) {
   const {tones} = useTheme();
+  useVoiceOverAnnouncement(viewProps['aria-live'] && joinDetails(title, message));
   return (
     <Row gap={10} style={[styles.notice, {backgroundColor: tones[tone].fill}, style]} {...viewProps}>
       {icon && <Icon name={icon} size={20} color={tone} />}

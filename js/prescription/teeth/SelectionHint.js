@@ -1,6 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {useStrings} from '../../strings/LocalizationProvider';
 import {Text} from '../../ui/Text';
+import {useVoiceOverAnnouncement} from '../../ui/useVoiceOverAnnouncement';
 
 function getHintName({groupKind, lines, anchorTooth}) {
   if (anchorTooth) {
@@ -12,6 +13,8 @@ function getHintName({groupKind, lines, anchorTooth}) {
 /** Says what the next press does, or why the last one failed. Both share one row, so that the chart does not move. */
 export function SelectionHint({selection, errorName}) {
   const strings = useStrings().prescription;
+  const message = errorName ? strings.selectionErrors[errorName] : strings.selectionHints[getHintName(selection)];
+  useVoiceOverAnnouncement(message);
   return (
     <Text
       role={errorName ? 'alert' : 'status'}
@@ -20,7 +23,7 @@ export function SelectionHint({selection, errorName}) {
       color={errorName ? 'error' : 'onSurfaceVariant'}
       isCentered
       style={styles.hint}>
-      {errorName ? strings.selectionErrors[errorName] : strings.selectionHints[getHintName(selection)]}
+      {message}
     </Text>
   );
 }

@@ -2,8 +2,9 @@ import {useContext, useEffect, useRef} from 'react';
 import {View} from 'react-native';
 import {useStrings} from '../../strings/LocalizationProvider';
 import {getValidationMessage} from '../../strings/messages';
-import {RevealViewContext} from '../screen/ScrollContent';
 import {Text} from '../Text';
+import {RevealViewContext} from '../useRevealView';
+import {useVoiceOverAnnouncement} from '../useVoiceOverAnnouncement';
 
 /** Shows the message of validationCode, if any, and scrolls it into view after each submission. */
 export function FieldError({validationCode, submitCount}) {
@@ -11,6 +12,8 @@ export function FieldError({validationCode, submitCount}) {
   const revealView = useContext(RevealViewContext);
   const viewRef = useRef(null);
   const isInvalid = Boolean(validationCode);
+  const message = isInvalid && getValidationMessage(strings, validationCode);
+  useVoiceOverAnnouncement(message);
 
   useEffect(() => {
     if (isInvalid) {
@@ -22,7 +25,7 @@ export function FieldError({validationCode, submitCount}) {
     isInvalid && (
       <View ref={viewRef} role="alert" aria-live="polite" collapsable={false}>
         <Text variant="caption" color="error">
-          {getValidationMessage(strings, validationCode)}
+          {message}
         </Text>
       </View>
     )
