@@ -61,7 +61,9 @@ async function applyTransition(transaction, request, caller) {
 
   const statusDetails = parseStatusDetails(request, labCase);
   const transition = {...statusDetails, toStatus, at: new Date()};
-  const caseUpdate = buildCaseUpdate(transition);
+  // The lab may have corrected its time zone since the case was sent.
+  const labTimeZone = caller.orgId === labCase.labId ? caller.organization.timeZone : labCase.labTimeZone;
+  const caseUpdate = {...buildCaseUpdate(transition), labTimeZone};
   if (CLOSED_STATUSES.includes(toStatus)) {
     await recordClosure(transaction, {...labCase, ...caseUpdate});
   }

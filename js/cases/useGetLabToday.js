@@ -8,10 +8,15 @@ const QUARTER_HOUR_MS = 15 * 60 * 1000;
 
 /** Returns getLabToday(labCase): today's date at the case's lab, or at the practice for a draft. */
 export function useGetLabToday() {
-  const {timeZone} = useAccount().organization;
+  const {side, organization} = useAccount();
+  const ownTimeZone = organization.timeZone;
   const intervalStart = useClockValue(now => now - (now % QUARTER_HOUR_MS));
   return useMemo(() => {
     const datesByTimeZone = {};
-    return ({labTimeZone = timeZone}) => (datesByTimeZone[labTimeZone] ??= getLocalDate(intervalStart, labTimeZone));
-  }, [intervalStart, timeZone]);
+    return ({labTimeZone = ownTimeZone}) => {
+      // A case's labTimeZone follows a change of the lab's only at its next status change.
+      const timeZone = side === 'lab' ? ownTimeZone : labTimeZone;
+      return (datesByTimeZone[timeZone] ??= getLocalDate(intervalStart, timeZone));
+    };
+  }, [intervalStart, side, ownTimeZone]);
 }

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {getMonthKey} from '../../functions/domain/dates';
+import {getLocalDate, getMonthKey} from '../../functions/domain/dates';
 import {createDentist} from '../support/accounts';
 import {readCollection, updateDocument} from '../support/adminDocuments';
 import {createLabLink, createPatient, createScenario, getDateInDays, transitionCase} from '../support/fixtures';
@@ -82,4 +82,18 @@ describe('monthlyStats after concurrent and retried completions', () => {
 
     expect(completedPrices).toMatchObject(expectedPrices);
   });
+});
+
+it('measures on-time in the time zone that the lab has at completion', async () => {
+  // Kiritimati is 25 hours ahead of Pago Pago, so its date is always later.
+  const scenario = await createScenario({labOwner: {timeZone: 'Pacific/Pago_Pago'}});
+  const labPath = `organizations/${scenario.labOwner.orgId}`;
+  const labCase = await createAcceptedCase(scenario, [36]);
+  await updateDocument(`cases/${labCase.id}`, {dueDate: getLocalDate(Date.now(), 'Pacific/Pago_Pago')});
+  await updateDocument(labPath, {timeZone: 'Pacific/Kiritimati'});
+
+  await transitionCase(scenario.labOwner, labCase, 'completed');
+
+  const [{completedCount, onTimeCount = 0}] = await readCollection(`${labPath}/monthlyStats`);
+  expect({completedCount, onTimeCount}).toEqual({completedCount: 1, onTimeCount: 0});
 });

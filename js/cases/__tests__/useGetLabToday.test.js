@@ -13,6 +13,14 @@ function PracticeInLondon({children}) {
   );
 }
 
+function LabInTokyo({children}) {
+  return (
+    <AccountProvider user={{role: 'technician'}} organization={{timeZone: 'Asia/Tokyo'}} subscription={null}>
+      {children}
+    </AccountProvider>
+  );
+}
+
 // It is 23:59 in Kathmandu.
 beforeEach(() => jest.useFakeTimers({now: new Date('2027-01-08T18:14:00Z')}));
 afterEach(() => jest.useRealTimers());
@@ -21,6 +29,12 @@ it('uses the lab’s time zone instead of the practice’s', () => {
   const {result} = renderHook(useGetLabToday, {wrapper: PracticeInLondon});
 
   expect(result.current({labTimeZone: 'Asia/Tokyo'})).toBe('2027-01-09');
+});
+
+it('uses a lab’s current time zone for a case that was sent before it changed', () => {
+  const {result} = renderHook(useGetLabToday, {wrapper: LabInTokyo});
+
+  expect(result.current({labTimeZone: 'UTC'})).toBe('2027-01-09');
 });
 
 it.each([
