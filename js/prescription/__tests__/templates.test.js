@@ -117,4 +117,15 @@ describe('a template', () => {
 
     await waitFor(async () => expect(await readTemplates()).toEqual([]));
   });
+
+  it('leaves the list open when it was the last one', async () => {
+    await createTemplate();
+    await startCrownPrescription(scenario);
+    await pressButton('Manage');
+
+    await pressButton('Delete My molar');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('You have no templates for this lab.')).toBeOnTheScreen();
+  });
 });

@@ -24,12 +24,11 @@ function ButtonList({children}) {
   );
 }
 
-function TemplateButtons({templates, onApply}) {
+function TemplateButtons({templates, onApply, onManage}) {
   const strings = useStrings().prescription.templates;
-  const [isManaging, setIsManaging] = useState(false);
   return (
     <>
-      <SectionHeader title={strings.title} action={{label: strings.manage, onPress: () => setIsManaging(true)}} />
+      <SectionHeader title={strings.title} action={{label: strings.manage, onPress: onManage}} />
       <ButtonList>
         {templates.map(template => (
           <Button
@@ -44,7 +43,6 @@ function TemplateButtons({templates, onApply}) {
           />
         ))}
       </ButtonList>
-      {isManaging && <TemplatesSheet templates={templates} onClose={() => setIsManaging(false)} />}
     </>
   );
 }
@@ -52,7 +50,16 @@ function TemplateButtons({templates, onApply}) {
 /** Offers the templates for the form's lab. It renders nothing until there is one. */
 export function TemplatePicker({onApply}) {
   const templates = useTemplates();
-  return templates.length > 0 && <TemplateButtons templates={templates} onApply={onApply} />;
+  const [isManaging, setIsManaging] = useState(false);
+  return (
+    <>
+      {templates.length > 0 && (
+        <TemplateButtons templates={templates} onApply={onApply} onManage={() => setIsManaging(true)} />
+      )}
+      {/* The sheet outlives the last template: unmounting it under its open confirmation would leave it presented on iOS. */}
+      {isManaging && <TemplatesSheet templates={templates} onClose={() => setIsManaging(false)} />}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

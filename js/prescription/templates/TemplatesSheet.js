@@ -6,6 +6,7 @@ import {IconButton} from '../../ui/IconButton';
 import {Column, Row} from '../../ui/Layout';
 import {ListRow} from '../../ui/lists/ListRow';
 import {Sheet} from '../../ui/Sheet';
+import {Text} from '../../ui/Text';
 import {useAction} from '../../ui/useAction';
 import {deleteTemplate, renameTemplate} from './templateActions';
 import {TemplateNameSheet} from './TemplateNameSheet';
@@ -40,11 +41,12 @@ export function TemplatesSheet({templates, onClose}) {
   const [renamedTemplate, setRenamedTemplate] = useState(null);
   const [deletedTemplate, setDeletedTemplate] = useState(null);
   const deleteAction = useAction(deleteTemplate, {onSuccess: () => setDeletedTemplate(null)});
-  const {title, renameTitle, deleteTitle, deleteMessage} = strings.prescription.templates;
+  const {title, empty, renameTitle, deleteTitle, deleteMessage} = strings.prescription.templates;
 
   return (
     <Sheet title={title} onClose={onClose}>
       <Column>
+        {templates.length === 0 && <Text color="onSurfaceVariant">{empty}</Text>}
         {templates.map(template => (
           <TemplateRow
             key={template.id}

@@ -75,6 +75,7 @@ export const prescription = {
   templates: {
     title: 'Templates',
     manage: 'Manage',
+    empty: 'You have no templates for this lab.',
     apply: name => `Apply ${name}`,
     create: 'Save as a template',
     createHint: 'The item and details, never the shade',

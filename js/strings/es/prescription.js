@@ -76,6 +76,7 @@ export const prescription = {
   templates: {
     title: 'Plantillas',
     manage: 'Gestionar',
+    empty: 'No tiene plantillas para este laboratorio.',
     apply: name => `Aplicar ${name}`,
     create: 'Guardar como plantilla',
     createHint: 'El artículo y los detalles, nunca el color',

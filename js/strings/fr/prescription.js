@@ -78,6 +78,7 @@ export const prescription = {
   templates: {
     title: 'Modèles',
     manage: 'Gérer',
+    empty: 'Vous n’avez aucun modèle pour ce laboratoire.',
     apply: name => `Appliquer ${name}`,
     create: 'Enregistrer comme modèle',
     createHint: 'L’article et les détails, jamais la teinte',
