@@ -7,7 +7,7 @@ import {QueryState} from '../ui/QueryState';
 import {Screen} from '../ui/screen/Screen';
 import {ScrollContent} from '../ui/screen/ScrollContent';
 import {TabHeader} from '../ui/screen/TabHeader';
-import {useAction} from '../ui/useAction';
+import {useIdempotentAction} from '../ui/useIdempotentAction';
 import {createInviteCode} from './employeeActions';
 import {getInviteCodeQuery} from './employeeQueries';
 import {EmployeeRows} from './EmployeeRows';
@@ -22,7 +22,7 @@ export function EmployeesScreen() {
   const employeesQuery = useEmployees();
   const inviteCodesQuery = useInviteCodes();
   const [createdCode, setCreatedCode] = useState(null);
-  const createAction = useAction(createInviteCode, {onSuccess: ({code}) => setCreatedCode(code)});
+  const createAction = useIdempotentAction(createInviteCode, {onSuccess: ({code}) => setCreatedCode(code)});
   const {data: createdInviteCode} = useLiveQuery(createdCode && getInviteCodeQuery(createdCode));
   const hasEmployees = employeesQuery.data?.length > 0;
   const inviteAction = {

@@ -1,7 +1,7 @@
 import {callFunction} from '../services/callFunction';
 
-export function createInviteCode({firebase}) {
-  return callFunction(firebase, 'createInviteCode', {});
+export function createInviteCode({firebase}, request) {
+  return callFunction(firebase, 'createInviteCode', request);
 }
 
 export function revokeInviteCode({firebase}, code) {

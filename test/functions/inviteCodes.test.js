@@ -25,6 +25,14 @@ describe('createInviteCode', () => {
 
     expect(invite).toMatchObject({labId: labOwner.orgId, expiresAt: invite.createdAt + 7 * DAY_MS, redeemedBy: null});
   });
+
+  it('returns the same code for a repeated requestId', async () => {
+    const firstResponse = await callAs(labOwner, 'createInviteCode', {requestId: 'request-1'});
+
+    const secondResponse = await callAs(labOwner, 'createInviteCode', {requestId: 'request-1'});
+
+    expect(secondResponse).toEqual(firstResponse);
+  });
 });
 
 describe('redeemInviteCode', () => {

@@ -24,3 +24,7 @@ it.each([
 ])('offers a %s on a declined, %s case %j', (role, status, expectedNames) => {
   expect(getActionNames(role, {status, declineReason: 'No capacity'})).toEqual(expectedNames);
 });
+
+it.each(['accepted', 'delayed'])('offers the dentist a copy of a case that a closed lab left %s', status => {
+  expect(getActionNames('dentist', {status, declineReason: null}, {deletedAt: 1})).toEqual(['copy']);
+});

@@ -1,7 +1,7 @@
 import {useStrings} from '../../../strings/LocalizationProvider';
 import {ConfirmSheet} from '../../../ui/ConfirmSheet';
+import {useIdempotentAction} from '../../../ui/useIdempotentAction';
 import {transitionCase} from '../../caseActions';
-import {useIdempotentAction} from '../useIdempotentAction';
 import {useCopyCase} from './useCopyCase';
 
 function CancellationSheet({labCase, labels, performCancellation, onClose}) {

@@ -2,9 +2,9 @@ import {completionSchema} from '../../../../functions/domain/caseStatus';
 import {useStrings} from '../../../strings/LocalizationProvider';
 import {TextField} from '../../../ui/forms/TextField';
 import {useSchemaForm} from '../../../ui/forms/useSchemaForm';
+import {useIdempotentAction} from '../../../ui/useIdempotentAction';
 import {transitionCase} from '../../caseActions';
-import {useIdempotentAction} from '../useIdempotentAction';
-import {FormSheet} from './FormSheet';
+import {CaseActionSheet} from './CaseActionSheet';
 
 export function CompleteSheet({labCase, unsentValues, onDismiss, onClose}) {
   const {complete: labels, shippingNote: noteLabel} = useStrings().caseDetail;
@@ -14,13 +14,13 @@ export function CompleteSheet({labCase, unsentValues, onDismiss, onClose}) {
     completeAction.run({caseId: labCase.id, toStatus: 'completed', ...values}),
   );
   return (
-    <FormSheet
+    <CaseActionSheet
       form={form}
       title={labels.title(labCase.caseNumber)}
       message={labels.message(labCase.dentistName)}
       submitButton={{label: labels.confirm, icon: 'check', isBusy: completeAction.isPending, onPress: submitForm}}
       onDismiss={onDismiss}>
       <TextField control={form.control} name="shippingNote" label={noteLabel} hint={labels.hint} multiline />
-    </FormSheet>
+    </CaseActionSheet>
   );
 }

@@ -5,7 +5,7 @@ import {TextField} from '../../../ui/forms/TextField';
 import {useSchemaForm} from '../../../ui/forms/useSchemaForm';
 import {useAction} from '../../../ui/useAction';
 import {declineCase} from '../caseDetailActions';
-import {FormSheet} from './FormSheet';
+import {CaseActionSheet} from './CaseActionSheet';
 
 const declineSchema = z.object({reason: reasonSchema});
 
@@ -15,13 +15,13 @@ export function DeclineSheet({labCase, unsentValues, onDismiss, onClose}) {
   const declineAction = useAction(declineCase, {onSuccess: onClose});
   const submitForm = form.createSubmitHandler(({reason}) => declineAction.run({caseId: labCase.id, reason}));
   return (
-    <FormSheet
+    <CaseActionSheet
       form={form}
       title={labels.title(labCase.caseNumber)}
       message={labels.message(labCase.dentistName)}
       submitButton={{label: labels.confirm, variant: 'danger', isBusy: declineAction.isPending, onPress: submitForm}}
       onDismiss={onDismiss}>
       <TextField control={form.control} name="reason" label={reasonLabel} multiline />
-    </FormSheet>
+    </CaseActionSheet>
   );
 }

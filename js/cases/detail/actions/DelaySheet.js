@@ -4,15 +4,15 @@ import {useFormatters, useStrings} from '../../../strings/LocalizationProvider';
 import {DateField} from '../../../ui/forms/DateField';
 import {TextField} from '../../../ui/forms/TextField';
 import {useSchemaForm} from '../../../ui/forms/useSchemaForm';
-import {useToday} from '../../../utilities/useClockValue';
+import {useIdempotentAction} from '../../../ui/useIdempotentAction';
 import {transitionCase} from '../../caseActions';
-import {useIdempotentAction} from '../useIdempotentAction';
-import {FormSheet} from './FormSheet';
+import {useGetLabToday} from '../../useGetLabToday';
+import {CaseActionSheet} from './CaseActionSheet';
 
 export function DelaySheet({labCase, unsentValues, onDismiss, onClose}) {
   const {delay: labels, reason: reasonLabel} = useStrings().caseDetail;
   const {formatDate} = useFormatters();
-  const today = useToday(labCase.labTimeZone);
+  const today = useGetLabToday()(labCase);
   const dueDate = getEffectiveDueDate(labCase);
   const defaultValues = {proposedDueDate: addWorkingDays(dueDate > today ? dueDate : today, 1), reason: ''};
   const form = useSchemaForm(buildDelaySchema(labCase), unsentValues ?? defaultValues);
@@ -21,7 +21,7 @@ export function DelaySheet({labCase, unsentValues, onDismiss, onClose}) {
     delayAction.run({caseId: labCase.id, toStatus: 'delayed', ...values}),
   );
   return (
-    <FormSheet
+    <CaseActionSheet
       form={form}
       title={labels.title(labCase.caseNumber)}
       message={labels.message(formatDate(dueDate), labCase.dentistName)}
@@ -29,6 +29,6 @@ export function DelaySheet({labCase, unsentValues, onDismiss, onClose}) {
       onDismiss={onDismiss}>
       <DateField control={form.control} name="proposedDueDate" label={labels.date} minimumDate={today} />
       <TextField control={form.control} name="reason" label={reasonLabel} multiline />
-    </FormSheet>
+    </CaseActionSheet>
   );
 }

@@ -5,7 +5,7 @@ import {TileField} from '../../../ui/forms/TileField';
 import {useSchemaForm} from '../../../ui/forms/useSchemaForm';
 import {useAction} from '../../../ui/useAction';
 import {buildOptions} from '../../../utilities/buildOptions';
-import {FormSheet} from './FormSheet';
+import {CaseActionSheet} from './CaseActionSheet';
 import {useCopyCase} from './useCopyCase';
 
 const remakeSchema = z.object({remakeReason: z.enum(REMAKE_REASONS, 'required')});
@@ -21,7 +21,7 @@ export function RemakeSheet({labCase, queries, unsentValues, onDismiss, onClose}
   });
   const submitForm = form.createSubmitHandler(remakeAction.run);
   return (
-    <FormSheet
+    <CaseActionSheet
       form={form}
       title={labels.title(labCase.caseNumber)}
       message={labels.message}
@@ -33,6 +33,6 @@ export function RemakeSheet({labCase, queries, unsentValues, onDismiss, onClose}
         label={strings.caseDetail.reason}
         options={buildOptions(REMAKE_REASONS, strings.restorations.remakeReasons)}
       />
-    </FormSheet>
+    </CaseActionSheet>
   );
 }

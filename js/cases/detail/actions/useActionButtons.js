@@ -1,8 +1,8 @@
 import {useAccount} from '../../../account/AccountProvider';
 import {useStrings} from '../../../strings/LocalizationProvider';
 import {useAction} from '../../../ui/useAction';
+import {useIdempotentAction} from '../../../ui/useIdempotentAction';
 import {transitionCase} from '../../caseActions';
-import {useIdempotentAction} from '../useIdempotentAction';
 import {getActionNames} from './getActionNames';
 import {useCopyCase} from './useCopyCase';
 
@@ -38,7 +38,7 @@ export function useActionButtons(labCase, queries, openSheet) {
     },
   };
 
-  return getActionNames(role, labCase).map(name => ({
+  return getActionNames(role, labCase, queries.lab.data).map(name => ({
     onPress: () => openSheet(name),
     ...buttonsByName[name],
     disabled: isReadOnly || buttonsByName[name].disabled,

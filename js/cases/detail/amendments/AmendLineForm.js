@@ -14,9 +14,9 @@ import {Notice} from '../../../ui/Notice';
 import {Screen} from '../../../ui/screen/Screen';
 import {ScrollContent} from '../../../ui/screen/ScrollContent';
 import {StackHeader} from '../../../ui/screen/StackHeader';
+import {useIdempotentAction} from '../../../ui/useIdempotentAction';
 import {joinDetails} from '../../../utilities/joinDetails';
 import {amendCase} from '../caseDetailActions';
-import {useIdempotentAction} from '../useIdempotentAction';
 
 export function AmendLineForm({labCase, line}) {
   const strings = useStrings();

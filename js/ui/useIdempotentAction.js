@@ -1,6 +1,6 @@
 import {useRef} from 'react';
-import {useAction} from '../../ui/useAction';
-import {generateId} from '../../utilities/generateId';
+import {generateId} from '../utilities/generateId';
+import {useAction} from './useAction';
 
 /**
  * A useAction that adds a requestId to its input. A call can commit after the client has timed out, so the same input
@@ -9,13 +9,13 @@ import {generateId} from '../../utilities/generateId';
 export function useIdempotentAction(performAction, {onSuccess} = {}) {
   const unconfirmedRequestRef = useRef(null);
   const action = useAction(performAction, {
-    onSuccess: () => {
+    onSuccess: result => {
       unconfirmedRequestRef.current = null;
-      onSuccess?.();
+      onSuccess?.(result);
     },
   });
 
-  function run(input) {
+  function run(input = {}) {
     const inputKey = JSON.stringify(input);
     if (unconfirmedRequestRef.current?.inputKey !== inputKey) {
       unconfirmedRequestRef.current = {inputKey, requestId: generateId()};
