@@ -1,9 +1,9 @@
-import uuid from 'react-native-uuid';
 import {DAY_MS} from '../functions/domain/dates';
 import {fetchCurrentSubscription} from '../js/services/adapters/fetchCurrentSubscription';
 import {createUnconnectedSubscriptionService} from '../js/services/adapters/unconnectedSubscriptionService';
 import {AppError} from '../js/services/AppError';
 import {callFunction} from '../js/services/callFunction';
+import {generateId} from '../js/utilities/generateId';
 import {createFakeReceipt} from './functions/fakeReceipts';
 
 export const EXPIRING_PURCHASE_DURATION_MS = 60000;
@@ -30,7 +30,7 @@ function issueReceipt(productId, mode) {
     throw new AppError('store-unavailable', `The fake store has no offer with productId ${productId}`);
   }
   const durationMs = mode === 'expire' ? EXPIRING_PURCHASE_DURATION_MS : DURATION_MS_BY_PERIOD[offer.period];
-  return createFakeReceipt({transactionId: uuid.v4(), productId, expiresAt: Date.now() + durationMs});
+  return createFakeReceipt({transactionId: generateId(), productId, expiresAt: Date.now() + durationMs});
 }
 
 /** getMode returns 'succeed', 'cancel', 'fail', 'expire' or 'unconnected', and is read on every call. */

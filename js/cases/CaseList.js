@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, useCallback, useContext, useMemo} from 'react';
+import {hasUnloadedPages} from '../services/queries/usePagedQuery';
 import {List} from '../ui/lists/List';
 import {DetailParamsContext} from '../ui/screen/DetailParamsContext';
 import {SectionHeader} from '../ui/SectionHeader';
@@ -15,7 +16,7 @@ function buildCaseRow(labCase) {
 
 function buildSectionRows(section) {
   const {id, cases, pagedQuery} = section;
-  const hasNextPage = pagedQuery?.hasMore || pagedQuery?.isLoadingMore || pagedQuery?.error;
+  const hasNextPage = pagedQuery && hasUnloadedPages(pagedQuery);
   const footerRows = hasNextPage ? [{id: `${id}:footer`, type: 'footer', section}] : [];
   const rows = [...cases.map(buildCaseRow), ...footerRows];
   return rows.length > 0 ? [{id: `${id}:header`, type: 'header', section}, ...rows] : [];

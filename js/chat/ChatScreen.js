@@ -2,6 +2,7 @@ import {useRef} from 'react';
 import {isChatWritable} from '../../functions/domain/caseStatus';
 import {CHAT_OPEN_DAYS_AFTER_CLOSE} from '../../functions/domain/limits';
 import {useAccount} from '../account/AccountProvider';
+import {getOtherOrganizationName} from '../cases/getOtherOrganizationName';
 import {StatusPill} from '../cases/StatusPill';
 import {useCase} from '../cases/useCase';
 import {useStrings} from '../strings/LocalizationProvider';
@@ -25,7 +26,7 @@ function ChatHeader({labCase}) {
   const {side} = useAccount();
   return (
     <StackHeader
-      title={side === 'lab' ? labCase.practiceName : labCase.labName}
+      title={getOtherOrganizationName(labCase, side)}
       subtitle={joinDetails(labCase.patientName, strings.chat.caseNumber(labCase.caseNumber))}>
       <StatusPill status={labCase.status} />
     </StackHeader>

@@ -7,14 +7,10 @@ import {getUnreadCount} from '../cases/getUnreadCount';
 import {callFunction} from '../services/callFunction';
 import {useIsOnline} from '../services/ConnectivityProvider';
 import {useServices} from '../services/ServicesProvider';
+import {subscribeToAppState} from '../utilities/appStateEvents';
 
 const HIDDEN_APP_STATES = ['background', 'inactive'];
 const RETRY_INTERVAL_MS = 5000;
-
-function subscribeToAppState(onChange) {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
 
 function useIsScreenVisible() {
   const isAppHidden = useSyncExternalStore(subscribeToAppState, () =>

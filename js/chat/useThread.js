@@ -3,7 +3,7 @@ import {getStatusEventsQuery} from '../cases/caseQueries';
 import {useQueuedMessages} from '../outbox/useQueuedWork';
 import {combineQueries} from '../services/queries/combineQueries';
 import {useLiveQuery} from '../services/queries/useLiveQuery';
-import {usePagedQuery} from '../services/queries/usePagedQuery';
+import {hasUnloadedPages, usePagedQuery} from '../services/queries/usePagedQuery';
 import {getMessagesQuery} from './chatQueries';
 import {buildThreadRows} from './threadRows';
 
@@ -16,7 +16,7 @@ export function useThread(caseId) {
   const queuedMessages = useQueuedMessages(caseId);
   const {data, error, retry} = combineQueries({messages: messagesQuery, statusEvents: statusEventsQuery});
   const {messages, statusEvents} = data ?? EMPTY_THREAD;
-  const hasEarlier = !data || messagesQuery.hasMore || messagesQuery.isLoadingMore || Boolean(error);
+  const hasEarlier = !data || hasUnloadedPages({...messagesQuery, error});
 
   const rows = useMemo(
     () => buildThreadRows({messages, queuedMessages, statusEvents, hasEarlier}),

@@ -1,8 +1,8 @@
 import {useEffect} from 'react';
-import {AppState} from 'react-native';
 import {useIsOnline} from '../services/ConnectivityProvider';
 import {useStrings} from '../strings/LocalizationProvider';
 import {useShowToast} from '../ui/toast/ToastProvider';
+import {subscribeToForeground} from '../utilities/appStateEvents';
 
 function countRecoveredDrafts({queue}) {
   return queue.notices.filter(notice => notice.state === 'recovered').length;
@@ -29,12 +29,5 @@ export function useOutboxReplay(outbox, user, isPaused) {
   useRecoveryToast(outbox.store);
   useEffect(() => outbox.start(), [outbox]);
   useEffect(() => outbox.setConditions({user, isPaused: isPaused || !isOnline}), [outbox, user, isPaused, isOnline]);
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') {
-        outbox.restartQueues();
-      }
-    });
-    return () => subscription.remove();
-  }, [outbox]);
+  useEffect(() => subscribeToForeground(outbox.restartQueues), [outbox]);
 }

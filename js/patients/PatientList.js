@@ -1,5 +1,6 @@
 import {useCallback, useContext} from 'react';
 import {ShowMoreButton} from '../cases/ShowMoreButton';
+import {hasUnloadedPages} from '../services/queries/usePagedQuery';
 import {useStrings} from '../strings/LocalizationProvider';
 import {List} from '../ui/lists/List';
 import {RowGroupItem} from '../ui/lists/RowGroup';
@@ -17,8 +18,7 @@ const SHOW_MORE_ROW = {id: 'show-more'};
 export function PatientList({search: {data: patients, isSearching, isPending, pagedQuery}, listRef, onPressPatient}) {
   const strings = useStrings();
   const selectedPatientId = useContext(DetailParamsContext)?.patientId;
-  const hasShowMoreRow =
-    isSearching && !isPending && (pagedQuery.hasMore || pagedQuery.isLoadingMore || pagedQuery.error);
+  const hasShowMoreRow = isSearching && !isPending && hasUnloadedPages(pagedQuery);
   const lastIndex = patients.length - 1;
 
   const renderRow = useCallback(

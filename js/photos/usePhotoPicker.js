@@ -1,10 +1,10 @@
 import {useEffect, useRef, useState} from 'react';
-import {AppState} from 'react-native';
 import {hasCameraPermission} from '../../src/components/PhotoPicker';
 import {normalizeError} from '../services/normalizeError';
 import {useStrings} from '../strings/LocalizationProvider';
 import {getValidationMessage} from '../strings/messages';
 import {useShowToast} from '../ui/toast/ToastProvider';
+import {subscribeToAppState} from '../utilities/appStateEvents';
 
 /** runPicker(openPicker) opens one picker at a time, and passes its URIs to onPicked or reports its failure. */
 export function usePhotoPicker(onPicked) {
@@ -18,10 +18,9 @@ export function usePhotoPicker(onPicked) {
       return undefined;
     }
     // The user may return from Settings with the permission granted.
-    const subscription = AppState.addEventListener('change', async () => {
+    return subscribeToAppState(async () => {
       setIsCameraDenied(!(await hasCameraPermission()));
     });
-    return () => subscription.remove();
   }, [isCameraDenied]);
 
   async function runPicker(openPicker) {

@@ -6,17 +6,11 @@ import {useToothFormatters} from '../teeth/useToothFormatters';
 import {Button} from '../ui/Button';
 import {QueryState} from '../ui/QueryState';
 import {Sheet} from '../ui/Sheet';
-import {Skeleton, SkeletonBlock} from '../ui/Skeleton';
+import {CardSkeleton} from '../ui/Skeleton';
 import {Text} from '../ui/Text';
 import {useAction} from '../ui/useAction';
 import {getPaperSize} from './paperSize';
 import {renderPrescriptionHtml} from './renderPrescriptionHtml';
-
-const SKELETON = (
-  <Skeleton>
-    <SkeletonBlock height={52} />
-  </Skeleton>
-);
 
 function OutputButton({documents, openDialog, onSuccess, ...buttonProps}) {
   const strings = useStrings();
@@ -63,7 +57,7 @@ export function PrintSheet({labCase, queries: {lines, amendments, practice, lab}
   return (
     <Sheet title={strings.title} onClose={onClose}>
       <Text color="onSurfaceVariant">{strings.message}</Text>
-      <QueryState query={combineQueries({lines, amendments, practice, lab})} skeleton={SKELETON}>
+      <QueryState query={combineQueries({lines, amendments, practice, lab})} skeleton={<CardSkeleton height={52} />}>
         {renderButtons}
       </QueryState>
     </Sheet>

@@ -12,13 +12,14 @@ import {Icon} from '../ui/Icon';
 import {Column} from '../ui/Layout';
 import {Text} from '../ui/Text';
 import {Touchable} from '../ui/Touchable';
+import {buildOptions} from '../utilities/buildOptions';
 import {describeFields, getDetailFields} from './describeLine';
 
 function DetailField({control, name, field}) {
   const strings = useStrings().restorations;
   const fieldProps = {control, name, label: strings.fields[field]};
   if (field in DETAIL_OPTIONS) {
-    const options = DETAIL_OPTIONS[field].map(value => ({value, label: strings.options[field][value]}));
+    const options = buildOptions(DETAIL_OPTIONS[field], strings.options[field]);
     return <TileField {...fieldProps} options={options} selection="optional" />;
   }
   const maxLength = SHADE_FIELDS.includes(field) ? MAX_SHADE_LENGTH : MAX_NAME_LENGTH;

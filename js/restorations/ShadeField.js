@@ -12,6 +12,7 @@ import {Column, Row} from '../ui/Layout';
 import {SegmentedControl} from '../ui/SegmentedControl';
 import {Text} from '../ui/Text';
 import {Tile} from '../ui/Tile';
+import {buildOptions} from '../utilities/buildOptions';
 import {ShadeTabs} from './ShadeTabs';
 
 function TextTile({label, isSelected, onPress}) {
@@ -57,7 +58,7 @@ export function ShadeField({control, name, label, guideNames = TOOTH_GUIDE_NAMES
     <Column gap={10}>
       <SegmentedControl
         label={strings.shadeGuide}
-        options={guideNames.map(value => ({value, label: strings.shadeGuides[value]}))}
+        options={buildOptions(guideNames, strings.shadeGuides)}
         value={guideName}
         onChange={setChosenGuideName}
       />

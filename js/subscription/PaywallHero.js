@@ -4,8 +4,8 @@ import {useStrings} from '../strings/LocalizationProvider';
 import {useIsWideLayout} from '../theme/useIsWideLayout';
 import {BrandMark} from '../ui/BrandMark';
 import {Icon} from '../ui/Icon';
-import {IconButton} from '../ui/IconButton';
 import {Column, Row} from '../ui/Layout';
+import {BackButton} from '../ui/screen/BackButton';
 import {Text} from '../ui/Text';
 
 /** With onBack, a back button takes the place of the brand mark. */
@@ -16,14 +16,7 @@ export function PaywallHero({onBack}) {
   return (
     <Column gap={16} style={styles.hero}>
       {onBack ? (
-        <IconButton
-          icon="chevron-left"
-          size={30}
-          color="inverseOnSurface"
-          label={strings.common.back}
-          onPress={onBack}
-          style={styles.backButton}
-        />
+        <BackButton color="inverseOnSurface" onPress={onBack} style={styles.backButton} />
       ) : (
         <BrandMark size={44} />
       )}

@@ -1,8 +1,8 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
-import {AppState} from 'react-native';
 import {OWNER_ROLES} from '../../functions/domain/roles';
 import {useServices} from '../services/ServicesProvider';
+import {subscribeToForeground} from '../utilities/appStateEvents';
 
 /**
  * Calls current() when the app returns to the foreground, where a store adapter can report a renewal made meanwhile.
@@ -12,12 +12,13 @@ export function useSubscriptionRecheck(role) {
   const queryClient = useQueryClient();
   const {subscriptionService} = useServices();
 
-  useEffect(() => {
-    const appStateSubscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active' && OWNER_ROLES.includes(role)) {
-        queryClient.prefetchQuery({queryKey: ['currentSubscription'], queryFn: () => subscriptionService.current()});
-      }
-    });
-    return () => appStateSubscription.remove();
-  }, [queryClient, subscriptionService, role]);
+  useEffect(
+    () =>
+      subscribeToForeground(() => {
+        if (OWNER_ROLES.includes(role)) {
+          queryClient.prefetchQuery({queryKey: ['currentSubscription'], queryFn: () => subscriptionService.current()});
+        }
+      }),
+    [queryClient, subscriptionService, role],
+  );
 }

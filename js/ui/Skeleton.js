@@ -29,6 +29,14 @@ export function SkeletonBlock({width = '100%', height = 12}) {
   return <View style={[useStyles().block, {width, height}]} />;
 }
 
+export function CardSkeleton({height}) {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={height} />
+    </Skeleton>
+  );
+}
+
 export function ListSkeleton({rowCount = 5}) {
   const styles = useStyles();
   return (

@@ -1,16 +1,16 @@
 import {useSyncExternalStore} from 'react';
-import {AppState} from 'react-native';
 import {getLocalDate} from '../../functions/domain/dates';
+import {subscribeToAppState} from './appStateEvents';
 
 const POLL_INTERVAL_MS = 5000;
 
 function subscribeToClock(onTick) {
   const intervalId = setInterval(onTick, POLL_INTERVAL_MS);
   // Timers are suspended while the app is in the background.
-  const appStateSubscription = AppState.addEventListener('change', onTick);
+  const unsubscribeFromAppState = subscribeToAppState(onTick);
   return () => {
     clearInterval(intervalId);
-    appStateSubscription.remove();
+    unsubscribeFromAppState();
   };
 }
 

@@ -2,7 +2,7 @@ import {useIsOnline} from '../../services/ConnectivityProvider';
 import {useStrings} from '../../strings/LocalizationProvider';
 import {getErrorMessage} from '../../strings/messages';
 import {Notice} from '../../ui/Notice';
-import {Skeleton, SkeletonBlock} from '../../ui/Skeleton';
+import {CardSkeleton} from '../../ui/Skeleton';
 
 /** The loading, offline or error state of the documents that a cached case lacks. */
 export function IncompleteCaseState({query}) {
@@ -32,9 +32,5 @@ export function IncompleteCaseState({query}) {
       />
     );
   }
-  return (
-    <Skeleton>
-      <SkeletonBlock height={140} />
-    </Skeleton>
-  );
+  return <CardSkeleton height={140} />;
 }

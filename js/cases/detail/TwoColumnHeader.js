@@ -6,6 +6,7 @@ import {useIsWideLayout} from '../../theme/useIsWideLayout';
 import {Button} from '../../ui/Button';
 import {IconButton} from '../../ui/IconButton';
 import {Column, Row} from '../../ui/Layout';
+import {BackButton} from '../../ui/screen/BackButton';
 import {Text} from '../../ui/Text';
 import {joinDetails} from '../../utilities/joinDetails';
 import {StatusPill} from '../StatusPill';
@@ -22,15 +23,7 @@ export function TwoColumnHeader({labCase, actions, onPrint}) {
   return (
     <Row isSpread isWrapping style={styles.header}>
       <Row gap={4} style={styles.shrinking}>
-        {!isBesideItsList && (
-          <IconButton
-            icon="chevron-left"
-            size={30}
-            label={strings.common.back}
-            onPress={() => navigation.goBack()}
-            style={styles.backButton}
-          />
-        )}
+        {!isBesideItsList && <BackButton onPress={() => navigation.goBack()} />}
         <Column style={styles.shrinking}>
           <Row gap={10}>
             <Text role="heading" aria-level={1} variant="headline" maxFontSizeMultiplier={1.4} style={styles.shrinking}>
@@ -56,6 +49,5 @@ export function TwoColumnHeader({labCase, actions, onPrint}) {
 
 const styles = StyleSheet.create({
   header: {paddingTop: 18, paddingBottom: 10},
-  backButton: {marginLeft: -12},
   shrinking: {flexShrink: 1},
 });

@@ -1,8 +1,12 @@
 import {getQueryPrefix, matchesSearch} from '../../../functions/domain/search';
+import {getOtherOrganizationName} from '../../cases/getOtherOrganizationName';
 
 export function filterBySearch(cases, searchText, side) {
-  return cases.filter(({patientName, caseNumber, labName, practiceName}) =>
-    matchesSearch([patientName, caseNumber, side === 'lab' ? practiceName : labName].join(' '), searchText),
+  return cases.filter(labCase =>
+    matchesSearch(
+      [labCase.patientName, labCase.caseNumber, getOtherOrganizationName(labCase, side)].join(' '),
+      searchText,
+    ),
   );
 }
 

@@ -1,9 +1,9 @@
 import {useEffect, useEffectEvent, useState} from 'react';
-import {AppState} from 'react-native';
 import {useOutbox} from '../../outbox/OutboxProvider';
 import {useStrings} from '../../strings/LocalizationProvider';
 import {getErrorMessage} from '../../strings/messages';
 import {useShowToast} from '../../ui/toast/ToastProvider';
+import {subscribeToAppState} from '../../utilities/appStateEvents';
 import {createDraftWriter} from './draftWriter';
 
 const AUTOSAVE_DELAY_MS = 800;
@@ -36,10 +36,10 @@ export function useDraftAutosave(form, draft) {
     }
 
     const unsubscribeFromForm = form.subscribe({formState: {values: true}, callback: scheduleSave});
-    const appStateSubscription = AppState.addEventListener('change', flushChanges);
+    const unsubscribeFromAppState = subscribeToAppState(flushChanges);
     return () => {
       unsubscribeFromForm();
-      appStateSubscription.remove();
+      unsubscribeFromAppState();
       flushChanges();
     };
   }, [form]);

@@ -4,7 +4,7 @@ import {Notice} from '../../ui/Notice';
 import {QueryState} from '../../ui/QueryState';
 import {SectionHeader} from '../../ui/SectionHeader';
 import {Sheet} from '../../ui/Sheet';
-import {Skeleton, SkeletonBlock} from '../../ui/Skeleton';
+import {CardSkeleton} from '../../ui/Skeleton';
 import {useFieldValue, usePrescription} from '../form/PrescriptionContext';
 import {useCatalogue} from '../form/useReferences';
 import {ItemTiles} from './ItemTiles';
@@ -57,13 +57,7 @@ export function ItemPicker({line, onSelect}) {
     return <Notice tone="warning" icon="information-outline" message={message} />;
   }
   return (
-    <QueryState
-      query={{...catalogueQuery, data: lab && catalogueQuery.data}}
-      skeleton={
-        <Skeleton>
-          <SkeletonBlock height={114} />
-        </Skeleton>
-      }>
+    <QueryState query={{...catalogueQuery, data: lab && catalogueQuery.data}} skeleton={<CardSkeleton height={114} />}>
       {serviceItems => <LabItems lab={lab} serviceItems={serviceItems} line={line} onSelect={onSelect} />}
     </QueryState>
   );

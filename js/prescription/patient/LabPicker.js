@@ -7,7 +7,7 @@ import {Column, Row} from '../../ui/Layout';
 import {Notice} from '../../ui/Notice';
 import {QueryState} from '../../ui/QueryState';
 import {SectionHeader} from '../../ui/SectionHeader';
-import {Skeleton, SkeletonBlock} from '../../ui/Skeleton';
+import {CardSkeleton} from '../../ui/Skeleton';
 import {Text} from '../../ui/Text';
 import {Tile} from '../../ui/Tile';
 import {FormFieldError} from '../form/FormFieldError';
@@ -66,13 +66,7 @@ export function LabPicker() {
   return (
     <>
       <SectionHeader title={strings.prescription.lab} action={labsQuery.data?.length > 0 && connectAction} />
-      <QueryState
-        query={labsQuery}
-        skeleton={
-          <Skeleton>
-            <SkeletonBlock height={44} />
-          </Skeleton>
-        }>
+      <QueryState query={labsQuery} skeleton={<CardSkeleton height={44} />}>
         {renderLabs}
       </QueryState>
       <FormFieldError name="labId" />

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useAccount} from '../../account/AccountProvider';
 import {sortByUrgency} from '../../cases/dueDates';
+import {getOtherOrganizationName} from '../../cases/getOtherOrganizationName';
 import {StatusPill} from '../../cases/StatusPill';
 import {useStrings} from '../../strings/LocalizationProvider';
 import {Button} from '../../ui/Button';
@@ -33,12 +34,15 @@ export function OpenCasesWarning({openCases}) {
         message={texts.openCaseEffects[role]}
       />
       <RowGroup>
-        {sentCases.slice(0, rowCount).map(({id, patientName, caseNumber, practiceName, labName, status}) => (
+        {sentCases.slice(0, rowCount).map(labCase => (
           <ListRow
-            key={id}
-            title={patientName}
-            subtitle={joinDetails(strings.cases.caseNumber(caseNumber), side === 'lab' ? practiceName : labName)}
-            trailing={<StatusPill status={status} />}
+            key={labCase.id}
+            title={labCase.patientName}
+            subtitle={joinDetails(
+              strings.cases.caseNumber(labCase.caseNumber),
+              getOtherOrganizationName(labCase, side),
+            )}
+            trailing={<StatusPill status={labCase.status} />}
           />
         ))}
         {sentCases.length > rowCount && (

@@ -42,3 +42,8 @@ export function usePagedQuery(definition) {
     loadMore,
   };
 }
+
+/** Reports whether a page of a usePagedQuery result is unrequested, loading or failed. */
+export function hasUnloadedPages({hasMore, isLoadingMore, error}) {
+  return hasMore || isLoadingMore || Boolean(error);
+}

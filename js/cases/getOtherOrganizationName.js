@@ -1,0 +1,3 @@
+export function getOtherOrganizationName({practiceName, labName}, side) {
+  return side === 'lab' ? practiceName : labName;
+}
