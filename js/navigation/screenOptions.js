@@ -1,4 +1,5 @@
 import {ErrorBoundary} from 'react-error-boundary';
+import {Platform} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useIsWideLayout} from '../theme/useIsWideLayout';
 import {CrashScreen} from '../ui/screen/CrashScreen';
@@ -11,6 +12,8 @@ export function useStackScreenOptions() {
     headerShown: false,
     // In any other mode, a card on the web grows with its content and scrolls the document.
     headerMode: 'float',
+    // By default, a stack without animation also loses the iOS back gesture.
+    gestureEnabled: Platform.OS === 'ios',
     ...((isWideLayout || isMotionReduced) && {animation: 'none'}),
   };
 }

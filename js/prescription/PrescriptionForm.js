@@ -7,6 +7,7 @@ import {usePrescriptionForm} from './form/usePrescriptionForm';
 import {useStepNavigation} from './form/useStepNavigation';
 import {validatePrescription} from './form/validation';
 import {getSyncNotice} from './layout/DraftNotices';
+import {StepBackSwipe} from './layout/StepBackSwipe';
 import {LinesStep} from './lines/LinesStep';
 import {PatientStep} from './patient/PatientStep';
 import {PhotosStep} from './photos/PhotosStep';
@@ -32,12 +33,14 @@ export function PrescriptionForm({draft, isStored}) {
 
   return (
     <PrescriptionContext value={context}>
-      {stepName === 'patient' && <PatientStep />}
-      {stepName === 'teeth' && <TeethStep />}
-      {stepName === 'lines' && <LinesStep />}
-      {stepName === 'photos' && <PhotosStep photos={draft.draftPhotos} photoImport={photoImport} />}
-      {stepName === 'details' && <DetailsStep />}
-      {stepName === 'review' && <ReviewStep photos={draft.draftPhotos} photoImport={photoImport} />}
+      <StepBackSwipe hasPreviousStep={steps.stepIndex > 0}>
+        {stepName === 'patient' && <PatientStep />}
+        {stepName === 'teeth' && <TeethStep />}
+        {stepName === 'lines' && <LinesStep />}
+        {stepName === 'photos' && <PhotosStep photos={draft.draftPhotos} photoImport={photoImport} />}
+        {stepName === 'details' && <DetailsStep />}
+        {stepName === 'review' && <ReviewStep photos={draft.draftPhotos} photoImport={photoImport} />}
+      </StepBackSwipe>
     </PrescriptionContext>
   );
 }

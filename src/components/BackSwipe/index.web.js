@@ -1,0 +1,4 @@
+/** A browser reports its own swipe as a history change. */
+export function BackSwipe({children}) {
+  return children;
+}
