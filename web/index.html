@@ -18,7 +18,12 @@
       }
       body {
         overflow: hidden;
-        background: #073f43;
+        background: #f3f6f7;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #0b1618;
+        }
       }
       #root {
         display: flex;

@@ -47,6 +47,6 @@ export const NotificationRow = memo(NotificationRowContent);
 
 const useStyles = createUseStyles(({colors}) => ({
   row: {flexDirection: 'row', gap: 12, paddingVertical: 12},
-  dot: {width: 10, height: 10, marginTop: 5, borderRadius: RADII.full},
-  unreadDot: {backgroundColor: colors.accent},
+  dot: {width: 10, height: 10, marginTop: 5},
+  unreadDot: {borderRadius: RADII.full, backgroundColor: colors.accent},
 }));

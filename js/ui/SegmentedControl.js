@@ -18,7 +18,8 @@ export function SegmentedControl({label, options, value, onChange}) {
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             style={styles.segment}>
-            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+            {/* On Android, a flattened view loses its borderRadius when it gains a background. */}
+            <View collapsable={false} style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <Text variant="captionStrong" color={isSelected ? 'onSurface' : 'onSurfaceVariant'} isCentered>
                 {option.label}
               </Text>

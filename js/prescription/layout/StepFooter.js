@@ -65,7 +65,8 @@ export function StepFooter({summary = <EstimatedTotal />, checkStep = () => true
 
 const styles = StyleSheet.create({
   summary: {flexGrow: 1, flexBasis: 100},
-  buttons: {flexGrow: 1, maxWidth: 240},
-  twoButtons: {maxWidth: 360},
+  // Unless they fit in minWidth, Yoga measures growing buttons at maxWidth, and wraps them below the summary.
+  buttons: {flexGrow: 1, minWidth: '36%', maxWidth: 240},
+  twoButtons: {minWidth: '60%', maxWidth: 360},
   button: {flexGrow: 1, flexShrink: 1, paddingHorizontal: 14},
 });

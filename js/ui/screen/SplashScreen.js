@@ -1,4 +1,4 @@
-import {StatusBar, View} from 'react-native';
+import {View} from 'react-native';
 import {useStrings} from '../../strings/LocalizationProvider';
 import {createUseStyles} from '../../theme/createUseStyles';
 import {BrandMark} from '../BrandMark';
@@ -9,12 +9,11 @@ export function SplashScreen() {
   const strings = useStrings();
   return (
     <View accessible role="progressbar" aria-label={strings.common.loading} style={styles.splash}>
-      <StatusBar barStyle="light-content" />
-      <BrandMark size={88} />
+      <BrandMark size={96} />
     </View>
   );
 }
 
 const useStyles = createUseStyles(({colors}) => ({
-  splash: {flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.inverseSurface},
+  splash: {flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.background},
 }));
