@@ -3,6 +3,8 @@ import {parseSnapshot} from '../../../functions/domain/snapshots';
 import {normalizeError} from '../normalizeError';
 import {buildReference} from './buildReference';
 
+const RESTART_DELAY_MS = 5000;
+
 /** Keeps one Firestore listener per observed live query, and writes its snapshots into queryClient. */
 export function createListenerRegistry(queryClient, {firestore}) {
   const listenersByQueryHash = new Map();
@@ -16,8 +18,16 @@ export function createListenerRegistry(queryClient, {firestore}) {
         query.setData(snapshot.docs?.map(parseSnapshot) ?? parseSnapshot(snapshot));
       }
     };
-    // An error ends the listener and usually means revoked access, so the cached data is discarded.
-    const handleError = error => query.setState({status: 'error', error: normalizeError(error), data: undefined});
+    // Any error ends the listener. A permanent one usually means revoked access, so it discards the cached data.
+    const handleError = cause => {
+      const error = normalizeError(cause);
+      if (!error.isTransient || query.state.data === undefined) {
+        query.setState({status: 'error', error, data: undefined});
+      }
+      if (error.isTransient) {
+        listener.restartTimeoutId = setTimeout(restartListener, RESTART_DELAY_MS, listener);
+      }
+    };
 
     listenersByQueryHash.set(query.queryHash, listener);
     if (query.state.error) {
@@ -28,8 +38,15 @@ export function createListenerRegistry(queryClient, {firestore}) {
   }
 
   function stopListener(queryHash) {
-    listenersByQueryHash.get(queryHash)?.unsubscribe?.();
+    const listener = listenersByQueryHash.get(queryHash);
+    clearTimeout(listener?.restartTimeoutId);
+    listener?.unsubscribe?.();
     listenersByQueryHash.delete(queryHash);
+  }
+
+  function restartListener({query, source}) {
+    stopListener(query.queryHash);
+    startListener(query, source);
   }
 
   queryClient.getQueryCache().subscribe(({type, query, observer}) => {
@@ -44,11 +61,7 @@ export function createListenerRegistry(queryClient, {firestore}) {
     getLatestSnapshot: queryHash => listenersByQueryHash.get(queryHash)?.latestSnapshot,
 
     restartFailedListeners() {
-      const failedListeners = [...listenersByQueryHash.values()].filter(({query}) => query.state.error);
-      for (const {query, source} of failedListeners) {
-        stopListener(query.queryHash);
-        startListener(query, source);
-      }
+      [...listenersByQueryHash.values()].filter(({query}) => query.state.error).forEach(restartListener);
     },
   };
 }
