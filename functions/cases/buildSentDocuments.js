@@ -2,11 +2,8 @@ import {randomUUID} from 'node:crypto';
 import {DETAIL_FIELDS_BY_TYPE, pickDetails} from '../domain/designDetails.js';
 import {getLineQuantity, getTotalPrice, priceLine} from '../domain/pricing.js';
 import {getSearchPrefixes} from '../domain/search.js';
+import {findServiceItem} from '../domain/serviceItem.js';
 import {getLinesTeeth} from '../domain/teeth.js';
-
-function findServiceItem(serviceItems, line) {
-  return serviceItems.find(serviceItem => serviceItem.id === line.serviceItemId);
-}
 
 function buildLines({caseId, prescription, serviceItems}) {
   return prescription.lines.map((line, index) => {

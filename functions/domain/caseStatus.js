@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import {DAY_MS} from './dates.js';
-import {buildOptionalTextSchema, dateSchema, getFieldErrors, reasonSchema} from './fields.js';
+import {buildOptionalTextSchema, dateSchema, reasonSchema} from './fields.js';
 import {CHAT_OPEN_DAYS_AFTER_CLOSE, MAX_SHIPPING_NOTE_LENGTH} from './limits.js';
 import {getSide} from './roles.js';
 
@@ -28,11 +28,6 @@ export function buildDelaySchema(labCase) {
     proposedDueDate: dateSchema.refine(date => date > getEffectiveDueDate(labCase), 'not-after-due-date'),
     reason: reasonSchema,
   });
-}
-
-/** Returns a validation code for each invalid field of delay. */
-export function validateDelay(labCase, delay) {
-  return getFieldErrors(buildDelaySchema(labCase).safeParse(delay));
 }
 
 export const completionSchema = z.object({shippingNote: buildOptionalTextSchema(MAX_SHIPPING_NOTE_LENGTH)});

@@ -38,6 +38,11 @@ export function addMonths(monthKey, monthCount) {
   return dayjs(`${monthKey}-01`).add(monthCount, 'month').format('YYYY-MM');
 }
 
+/** Lists monthCount consecutive YYYY-MM months, oldest first, that end with lastMonth. */
+export function listMonths(lastMonth, monthCount) {
+  return Array.from({length: monthCount}, (_, index) => addMonths(lastMonth, index + 1 - monthCount));
+}
+
 /** Returns the calendar days from startDate to endDate, negative when endDate is earlier. */
 export function countDaysBetween(startDate, endDate) {
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;

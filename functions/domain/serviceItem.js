@@ -26,3 +26,8 @@ export function buildServiceItemSchema(currency, locale) {
     turnaroundDays: buildIntegerTextSchema(1, MAX_TURNAROUND_DAYS),
   });
 }
+
+/** In the app, serviceItems is undefined until the catalogue has loaded. */
+export function findServiceItem(serviceItems, {serviceItemId}) {
+  return serviceItems?.find(serviceItem => serviceItem.id === serviceItemId);
+}

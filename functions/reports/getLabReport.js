@@ -2,7 +2,7 @@ import * as z from 'zod';
 import {defineMemberCallable} from '../common/callables.js';
 import {buildQuery, countDocuments, readDocument} from '../common/documents.js';
 import {OPEN_STATUSES} from '../domain/caseStatus.js';
-import {addMonths, getMonthKey} from '../domain/dates.js';
+import {getMonthKey, listMonths} from '../domain/dates.js';
 import {REPORT_MONTH_COUNTS, REPORT_SECTIONS} from '../domain/reports.js';
 import {LAB_ROLES} from '../domain/roles.js';
 import {buildReport} from './buildReport.js';
@@ -20,7 +20,7 @@ async function readVisibleSections({role, orgId}) {
 /** Returns one entry per month, oldest first, ending with the lab's current month. */
 function readMonthlyStats(lab, monthCount) {
   const currentMonth = getMonthKey(Date.now(), lab.timeZone);
-  const months = Array.from({length: monthCount}, (_, index) => addMonths(currentMonth, index + 1 - monthCount));
+  const months = listMonths(currentMonth, monthCount);
   return Promise.all(
     months.map(async month => (await readDocument(`organizations/${lab.id}/monthlyStats/${month}`)) ?? {month}),
   );

@@ -4,8 +4,8 @@ import {getAuth} from 'firebase-admin/auth';
 import * as z from 'zod';
 import {getReference, readDocument} from '../common/documents.js';
 import {OWNER_ROLES} from '../domain/roles.js';
+import {INVOICED_PRODUCT_ID} from '../domain/subscription.js';
 
-const PRODUCT_ID = 'cuspline.invoiced';
 const USAGE = 'Usage: npm run grant-subscription -- --project PROJECT_ID --email EMAIL --expires YYYY-MM-DD|never';
 
 const optionsSchema = z.object({
@@ -44,8 +44,8 @@ async function grantSubscription({project, email, expires}) {
   initializeApp({projectId: project});
   const userId = await readOwnerId(email.toLowerCase());
   const expiresAt = expires && new Date(`${expires}T23:59:59.999Z`);
-  await getReference(`subscriptions/${userId}`).set({userId, active: true, productId: PRODUCT_ID, expiresAt});
-  console.log(`Granted ${PRODUCT_ID} to ${email}. Expires: ${expiresAt?.toISOString() ?? 'never'}`);
+  await getReference(`subscriptions/${userId}`).set({userId, active: true, productId: INVOICED_PRODUCT_ID, expiresAt});
+  console.log(`Granted ${INVOICED_PRODUCT_ID} to ${email}. Expires: ${expiresAt?.toISOString() ?? 'never'}`);
 }
 
 try {

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {addMonths} from '../../functions/domain/dates';
+import {addMonths, listMonths} from '../../functions/domain/dates';
 import {useFormatters, useStrings} from '../strings/LocalizationProvider';
 import {createUseStyles} from '../theme/createUseStyles';
 import {RADII} from '../theme/metrics';
@@ -62,7 +62,7 @@ export function RevenueChart({monthlyStats}) {
   const monthCount = useIsWideLayout() ? 12 : 6;
 
   const getRevenue = month => monthlyStats.find(stats => stats.month === month)?.revenue ?? 0;
-  const months = Array.from({length: monthCount}, (_, index) => addMonths(currentMonth, index + 1 - monthCount));
+  const months = listMonths(currentMonth, monthCount);
   const maximumRevenue = Math.max(1, ...months.map(getRevenue));
   const revenue = getRevenue(selectedMonth);
   const previousRevenue = getRevenue(addMonths(selectedMonth, -1));

@@ -1,5 +1,6 @@
-import {canTransition, isChatWritable, STATUSES, validateDelay} from '../caseStatus.js';
+import {buildDelaySchema, canTransition, isChatWritable, STATUSES} from '../caseStatus.js';
 import {DAY_MS} from '../dates.js';
+import {getFieldErrors} from '../fields.js';
 
 const LAB_TRANSITIONS = [
   'sent>accepted',
@@ -23,7 +24,11 @@ describe('canTransition', () => {
   });
 });
 
-describe('validateDelay', () => {
+function validateDelay(labCase, delay) {
+  return getFieldErrors(buildDelaySchema(labCase).safeParse(delay));
+}
+
+describe('buildDelaySchema', () => {
   const LAB_CASE = {dueDate: '2027-03-10', proposedDueDate: null};
   const DELAY = {proposedDueDate: '2027-03-11', reason: 'Furnace repair'};
 

@@ -1,13 +1,9 @@
 import {addDays, addWorkingDays} from '../../../functions/domain/dates';
 import {getTotalPrice, priceLine} from '../../../functions/domain/pricing';
+import {findServiceItem} from '../../../functions/domain/serviceItem';
 import {parseQuantity} from './formValues';
 
 const DEFAULT_TURNAROUND_CALENDAR_DAYS = 7;
-
-/** serviceItems is undefined until the catalogue has loaded. */
-export function findServiceItem(serviceItems, {serviceItemId}) {
-  return serviceItems?.find(serviceItem => serviceItem.id === serviceItemId);
-}
 
 /** Returns a form line as the lab will receive it. Without an available item, it has no price. */
 export function resolveLine(formLine, serviceItems) {

@@ -1,7 +1,8 @@
 import {getFieldErrors} from '../../../functions/domain/fields';
 import {buildSendablePrescriptionSchema} from '../../../functions/domain/prescription';
+import {findServiceItem} from '../../../functions/domain/serviceItem';
 import {buildPrescription} from '../../outbox/drafts';
-import {findServiceItem, getDueDate} from './estimates';
+import {getDueDate} from './estimates';
 import {buildDraftFields, quantityTextSchema} from './formValues';
 
 /** Builds the draft fields that Send submits: the form's values with the due date that Review shows. */

@@ -1,7 +1,7 @@
+import {findServiceItem} from '../../../functions/domain/serviceItem';
 import {useAccount} from '../../account/AccountProvider';
 import {useLiveQuery} from '../../services/queries/useLiveQuery';
 import {compareText} from '../../utilities/compareText';
-import {findServiceItem} from '../form/estimates';
 import {usePrescription} from '../form/PrescriptionContext';
 import {getTemplatesQuery} from './templateQueries';
 
