@@ -1,3 +1,4 @@
 import {Platform} from 'react-native';
 
-export const FONT_FAMILY = Platform.select({ios: 'System', android: 'sans-serif'});
+// With a named family, even 'sans-serif', Android draws every weight below 700 as regular.
+export const FONT_FAMILY = Platform.select({ios: 'System'});
