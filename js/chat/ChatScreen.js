@@ -27,7 +27,7 @@ function ChatHeader({labCase}) {
   return (
     <StackHeader
       title={getOtherOrganizationName(labCase, side)}
-      subtitle={joinDetails(labCase.patientName, strings.chat.caseNumber(labCase.caseNumber))}>
+      subtitle={joinDetails(labCase.patientName, strings.caseDetail.title(labCase.caseNumber))}>
       <StatusPill status={labCase.status} />
     </StackHeader>
   );

@@ -5,8 +5,7 @@ import {useStrings} from '../strings/LocalizationProvider';
 import {Button} from '../ui/Button';
 import {Row} from '../ui/Layout';
 import {useShowToast} from '../ui/toast/ToastProvider';
-import {useAction} from '../ui/useAction';
-import {generateId} from '../utilities/generateId';
+import {useIdempotentAction} from '../ui/useIdempotentAction';
 import {joinDetails} from '../utilities/joinDetails';
 
 /** The lab's actions on a Sent case's card. Only the owner assigns. */
@@ -15,7 +14,7 @@ export function InboxActions({labCase, onAssign}) {
   const showToast = useShowToast();
   const {role, isReadOnly} = useAccount();
   // The card moves to another section, which may be off screen.
-  const acceptAction = useAction(transitionCase, {
+  const acceptAction = useIdempotentAction(transitionCase, {
     onSuccess: () => showToast(strings.home.caseAccepted(labCase.caseNumber)),
   });
   const getButtonProps = label => ({
@@ -37,7 +36,7 @@ export function InboxActions({labCase, onAssign}) {
       <Button
         {...getButtonProps(strings.home.accept)}
         isBusy={acceptAction.isPending}
-        onPress={() => acceptAction.run({caseId: labCase.id, requestId: generateId(), toStatus: 'accepted'})}
+        onPress={() => acceptAction.run({caseId: labCase.id, toStatus: 'accepted'})}
       />
     </Row>
   );

@@ -5,13 +5,12 @@ import {createUseStyles} from '../theme/createUseStyles';
 import {RADII} from '../theme/metrics';
 import {IconCircle} from '../ui/IconCircle';
 import {Column} from '../ui/Layout';
-import {RowGroupItem} from '../ui/lists/RowGroup';
 import {Text} from '../ui/Text';
 import {Touchable} from '../ui/Touchable';
 import {joinDetails} from '../utilities/joinDetails';
 import {describeNotification} from './describeNotification';
 
-function NotificationRowContent({notification, isFirst, isLast, onPress}) {
+function NotificationRowContent({notification, onPress}) {
   const styles = useStyles();
   const strings = useStrings();
   const formatters = useFormatters();
@@ -19,27 +18,25 @@ function NotificationRowContent({notification, isFirst, isLast, onPress}) {
   const time = formatters.formatDayAndTime(notification.createdAt);
   const isUnread = notification.readAt === null;
   return (
-    <RowGroupItem isFirst={isFirst} isLast={isLast}>
-      <Touchable
-        aria-label={joinDetails(isUnread && strings.notifications.unread, title, caseLabel, detail, time)}
-        onPress={() => onPress(notification)}
-        style={styles.row}>
-        <IconCircle icon={icon} tone={tone} />
-        <Column gap={2} isFlexible>
-          <Text variant={isUnread ? 'bodyStrong' : 'body'}>{title}</Text>
-          <Text variant="caption">{caseLabel}</Text>
-          {detail && (
-            <Text variant="caption" color="onSurfaceVariant" numberOfLines={3}>
-              {detail}
-            </Text>
-          )}
-          <Text variant="label" color={isUnread ? 'primary' : 'onSurfaceVariant'}>
-            {time}
+    <Touchable
+      aria-label={joinDetails(isUnread && strings.notifications.unread, title, caseLabel, detail, time)}
+      onPress={() => onPress(notification)}
+      style={styles.row}>
+      <IconCircle icon={icon} tone={tone} />
+      <Column gap={2} isFlexible>
+        <Text variant={isUnread ? 'bodyStrong' : 'body'}>{title}</Text>
+        <Text variant="caption">{caseLabel}</Text>
+        {detail && (
+          <Text variant="caption" color="onSurfaceVariant" numberOfLines={3}>
+            {detail}
           </Text>
-        </Column>
-        <View style={[styles.dot, isUnread && styles.unreadDot]} />
-      </Touchable>
-    </RowGroupItem>
+        )}
+        <Text variant="label" color={isUnread ? 'primary' : 'onSurfaceVariant'}>
+          {time}
+        </Text>
+      </Column>
+      <View style={[styles.dot, isUnread && styles.unreadDot]} />
+    </Touchable>
   );
 }
 

@@ -4,7 +4,7 @@ import {usePagedQuery} from '../services/queries/usePagedQuery';
 import {useStrings} from '../strings/LocalizationProvider';
 import {Button} from '../ui/Button';
 import {EmptyState} from '../ui/EmptyState';
-import {List} from '../ui/lists/List';
+import {GroupedList} from '../ui/lists/GroupedList';
 import {QueryState} from '../ui/QueryState';
 import {Screen} from '../ui/screen/Screen';
 import {StackHeader} from '../ui/screen/StackHeader';
@@ -17,19 +17,12 @@ import {useUnreadNotificationCount} from './useUnreadNotificationCount';
 
 function NotificationList({notifications, pagedQuery}) {
   const openNotification = useOpenNotification();
-  const lastIndex = notifications.length - 1;
   const renderRow = useCallback(
-    ({item, index}) => (
-      <NotificationRow
-        notification={item}
-        isFirst={index === 0}
-        isLast={index === lastIndex}
-        onPress={openNotification}
-      />
-    ),
-    [lastIndex, openNotification],
+    notification => <NotificationRow notification={notification} onPress={openNotification} />,
+    [openNotification],
   );
-  return <List data={notifications} gap={0} pagedQuery={pagedQuery} renderItem={renderRow} />;
+
+  return <GroupedList data={notifications} pagedQuery={pagedQuery} renderRow={renderRow} />;
 }
 
 export function NotificationsScreen() {

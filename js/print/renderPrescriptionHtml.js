@@ -1,6 +1,6 @@
 import Mustache from 'mustache';
 import {describeAmendment} from '../cases/detail/amendments/describeAmendment';
-import {describeEnclosures, formatPatientDetails, formatRemakeReason} from '../cases/detail/describePrescription';
+import {describeEnclosures, formatCasePatientDetails, formatRemakeReason} from '../cases/detail/describePrescription';
 import {describeDetails, formatPontics, formatShade} from '../restorations/describeLine';
 import {renderChartSvg} from '../teeth/renderChartSvg';
 import {joinDetails} from '../utilities/joinDetails';
@@ -61,7 +61,7 @@ export function renderPrescriptionHtml({labCase, lines, amendments, practice, la
     caseTitle: strings.caseDetail.title(caseNumber),
     status: strings.cases.statuses[labCase.status],
     patientName,
-    patientDetails: joinDetails(strings.caseDetail.patient, formatPatientDetails(labCase, strings)),
+    patientDetails: joinDetails(strings.caseDetail.patient, formatCasePatientDetails(labCase, strings)),
     parties: [
       describeParty(strings.print.practice, joinDetails(dentistName, practice.name), practice, strings),
       describeParty(strings.print.lab, lab.name, lab, strings),

@@ -5,6 +5,7 @@ import {ArchThumbnail} from '../teeth/ArchThumbnail';
 import {useToothFormatters} from '../teeth/useToothFormatters';
 import {Column, Row} from '../ui/Layout';
 import {Text} from '../ui/Text';
+import {joinDetails} from '../utilities/joinDetails';
 import {formatPontics} from './describeLine';
 import {LineDetails} from './LineDetails';
 import {ShadeChip} from './ShadeChip';
@@ -43,7 +44,7 @@ export function LineRow({line, currency, action}) {
           </Row>
           <Row isWrapping gap={4}>
             <Text variant="caption" style={styles.leadingText}>
-              {summaryParts.filter(Boolean).join(' · ')}
+              {joinDetails(...summaryParts)}
             </Text>
             {Boolean(line.shade) && <ShadeChip shade={line.shade} />}
           </Row>

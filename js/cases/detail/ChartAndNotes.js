@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {useStrings} from '../../strings/LocalizationProvider';
 import {ToothChart} from '../../teeth/ToothChart';
 import {Card} from '../../ui/Card';
-import {describeEnclosures, formatPatientDetails} from './describePrescription';
+import {describeEnclosures, formatCasePatientDetails} from './describePrescription';
 import {LabeledValue} from './LabeledValue';
 
 export function ChartAndNotes({labCase}) {
@@ -10,7 +10,7 @@ export function ChartAndNotes({labCase}) {
   const fields = [
     {label: strings.caseDetail.notes, value: labCase.notes},
     ...describeEnclosures(labCase, strings),
-    {label: strings.caseDetail.patient, value: formatPatientDetails(labCase, strings)},
+    {label: strings.caseDetail.patient, value: formatCasePatientDetails(labCase, strings)},
   ].filter(({value}) => value);
   return (
     <>

@@ -1,11 +1,12 @@
+import {formatPatientDetails} from '../../patients/formatPatientDetails';
 import {joinDetails} from '../../utilities/joinDetails';
 
 export function formatOtherParty({labName, dentistName, practiceName}, side) {
   return side === 'lab' ? joinDetails(dentistName, practiceName) : labName;
 }
 
-export function formatPatientDetails({patientBirthYear, patientReference}, strings) {
-  return joinDetails(patientBirthYear && strings.caseDetail.birthYear(patientBirthYear), patientReference);
+export function formatCasePatientDetails({patientBirthYear, patientReference}, strings) {
+  return formatPatientDetails({birthYear: patientBirthYear, reference: patientReference}, strings);
 }
 
 export function formatRemakeReason({reason}, strings) {

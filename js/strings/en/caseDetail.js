@@ -17,7 +17,6 @@ export const caseDetail = {
   yes: 'Yes',
   notConfirmed: 'Not confirmed',
   patient: 'Patient',
-  birthYear: year => `Born ${year}`,
   timeline: 'Timeline',
   unavailableOffline: 'Materials, design details, photos and the timeline will load when you are back online.',
   partlyLoaded: 'Part of this case could not be loaded',

@@ -1,6 +1,5 @@
 export const chat = {
   title: 'Chat',
-  caseNumber: caseNumber => `Case ${caseNumber}`,
   messages: 'Messages',
   message: 'Message',
   caption: 'Add a caption',

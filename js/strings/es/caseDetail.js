@@ -17,7 +17,6 @@ export const caseDetail = {
   yes: 'Sí',
   notConfirmed: 'Sin confirmar',
   patient: 'Paciente',
-  birthYear: year => `Nacimiento en ${year}`,
   timeline: 'Historial',
   unavailableOffline:
     'Los materiales, los detalles de diseño, las fotos y el historial se cargarán cuando vuelva la conexión.',

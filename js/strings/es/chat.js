@@ -1,6 +1,5 @@
 export const chat = {
   title: 'Chat',
-  caseNumber: caseNumber => `Caso ${caseNumber}`,
   messages: 'Mensajes',
   message: 'Mensaje',
   caption: 'Añada un comentario',

@@ -17,7 +17,6 @@ export const caseDetail = {
   yes: 'Oui',
   notConfirmed: 'Non confirmé',
   patient: 'Patient',
-  birthYear: year => `Naissance en ${year}`,
   timeline: 'Historique',
   unavailableOffline:
     'Les matériaux, les détails de conception, les photos et l’historique se chargeront au retour de la connexion.',

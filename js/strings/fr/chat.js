@@ -1,6 +1,5 @@
 export const chat = {
   title: 'Discussion',
-  caseNumber: caseNumber => `Cas ${caseNumber}`,
   messages: 'Messages',
   message: 'Message',
   caption: 'Ajouter une légende',
