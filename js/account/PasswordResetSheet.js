@@ -2,13 +2,13 @@ import {useState} from 'react';
 import {passwordResetSchema} from '../../functions/domain/account';
 import {useStrings} from '../strings/LocalizationProvider';
 import {Button} from '../ui/Button';
+import {createFieldErrorHandler} from '../ui/forms/createFieldErrorHandler';
 import {useSchemaForm} from '../ui/forms/useSchemaForm';
 import {Notice} from '../ui/Notice';
 import {Sheet} from '../ui/Sheet';
 import {Text} from '../ui/Text';
 import {useAction} from '../ui/useAction';
 import {requestPasswordReset} from './authentication';
-import {createFieldErrorHandler} from './fields/createFieldErrorHandler';
 import {EmailField} from './fields/EmailField';
 
 export function PasswordResetSheet({initialEmail, onClose}) {

@@ -23,10 +23,13 @@ export function Composer({caseId, onSent}) {
   const {isReadOnly} = useAccount();
   const isFocused = useIsFocused();
   const [areSourcesShown, setAreSourcesShown] = useState(false);
-  const {text, setText, validationCode, photos, photoImport, removePhoto, canSend, send} = useComposer(caseId, () => {
-    setAreSourcesShown(false);
-    onSent();
-  });
+  const {text, setText, validationCode, photos, photoImport, removePhoto, canSend, submitMessage} = useComposer(
+    caseId,
+    () => {
+      setAreSourcesShown(false);
+      onSent();
+    },
+  );
   const {isDragging} = usePhotoDropZone({isEnabled: isFocused && !isReadOnly, onDrop: photoImport.importPhotos});
   // Unsent text is stored, but attached photos are temporary files.
   const {discardSheet} = useDiscardGuard(photos.length > 0 || photoImport.isProcessing, strings.chat.discardPhotos);
@@ -65,7 +68,7 @@ export function Composer({caseId, onSent}) {
           editable={!isReadOnly}
           onChangeText={setText}
           onFocus={() => setAreSourcesShown(false)}
-          onSubmitEditing={send}
+          onSubmitEditing={submitMessage}
           style={[styles.input, isDragging && styles.dropTarget, validationCode && styles.invalid]}
         />
         <IconButton
@@ -74,7 +77,7 @@ export function Composer({caseId, onSent}) {
           variant="primary"
           label={strings.chat.send}
           disabled={!canSend}
-          onPress={send}
+          onPress={submitMessage}
         />
       </Row>
       <FieldError validationCode={validationCode} />

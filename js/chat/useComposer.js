@@ -5,7 +5,7 @@ import {MAX_MESSAGE_LENGTH} from '../../functions/domain/limits';
 import {useAccount} from '../account/AccountProvider';
 import {useOutbox} from '../outbox/OutboxProvider';
 import {deleteProcessedPhoto} from '../photos/processPhoto';
-import {useTemporaryPhotoImport} from '../photos/usePhotoImport';
+import {usePhotoImport} from '../photos/usePhotoImport';
 import {useAction} from '../ui/useAction';
 import {useUnsentText} from './useUnsentText';
 
@@ -15,7 +15,7 @@ const textSchema = buildOptionalTextSchema(MAX_MESSAGE_LENGTH);
 function useAttachedPhotos() {
   // A store, because an import reads the count before React has rendered the previous photo.
   const [store] = useState(() => createStore(() => ({photos: []})));
-  const photoImport = useTemporaryPhotoImport({
+  const photoImport = usePhotoImport({
     getPhotoCount: () => store.getState().photos.length,
     onProcessed: photo => store.setState(({photos}) => ({photos: [...photos, photo]})),
   });
@@ -30,7 +30,7 @@ function useAttachedPhotos() {
   return {photos: useStore(store).photos, photoImport, removePhoto};
 }
 
-/** The state of a case's composer. send queues one message per photo, with the text as the first one's caption. */
+/** A composer's state. submitMessage queues one message per photo, with the text as the first one's caption. */
 export function useComposer(caseId, onSent) {
   const {isReadOnly} = useAccount();
   const {sendMessage} = useOutbox();
@@ -68,6 +68,6 @@ export function useComposer(caseId, onSent) {
     photoImport,
     removePhoto,
     canSend,
-    send: () => canSend && sendAction.run(),
+    submitMessage: () => canSend && sendAction.run(),
   };
 }

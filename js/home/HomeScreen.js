@@ -1,5 +1,6 @@
 import {useDeferredValue, useState} from 'react';
 import {useAccount} from '../account/AccountProvider';
+import {useNewPrescriptionAction} from '../prescription/useNewPrescriptionAction';
 import {useStrings} from '../strings/LocalizationProvider';
 import {SearchField} from '../ui/forms/SearchField';
 import {Column, Row} from '../ui/Layout';
@@ -11,7 +12,6 @@ import {HomeCases} from './HomeCases';
 import {HomeHeader} from './HomeHeader';
 import {NoCases} from './NoCases';
 import {useHomeCases} from './useHomeCases';
-import {useNewPrescriptionAction} from './useNewPrescriptionAction';
 
 export function HomeScreen() {
   const strings = useStrings();

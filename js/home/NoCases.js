@@ -3,13 +3,13 @@ import {useAccount} from '../account/AccountProvider';
 import {getActiveServiceItemsQuery} from '../catalogue/catalogueQueries';
 import {ConnectCodeCard} from '../catalogue/ConnectCodeCard';
 import {getLabLinksQuery} from '../labs/labQueries';
+import {useNewPrescriptionAction} from '../prescription/useNewPrescriptionAction';
 import {useLiveQuery} from '../services/queries/useLiveQuery';
 import {useStrings} from '../strings/LocalizationProvider';
 import {EmptyState} from '../ui/EmptyState';
 import {ListRow} from '../ui/lists/ListRow';
 import {RowGroup} from '../ui/lists/RowGroup';
 import {ScrollContent} from '../ui/screen/ScrollContent';
-import {useNewPrescriptionAction} from './useNewPrescriptionAction';
 
 function DentistGuidance() {
   const navigation = useNavigation();

@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import {codeSchema} from '../../functions/domain/codes';
 import {useAccount} from '../account/AccountProvider';
-import {createFieldErrorHandler} from '../account/fields/createFieldErrorHandler';
 import {useStrings} from '../strings/LocalizationProvider';
+import {createFieldErrorHandler} from '../ui/forms/createFieldErrorHandler';
 import {useSchemaForm} from '../ui/forms/useSchemaForm';
 import {useAction} from '../ui/useAction';
 import {redeemConnectCode} from './labActions';

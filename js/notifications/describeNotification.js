@@ -11,25 +11,25 @@ const APPEARANCES_BY_TYPE = {
   accountDeleted: {icon: 'account-off-outline', tone: 'danger'},
 };
 
-function getWording({type, actorName, organizationName, parameters}, text, {formatDate, formatPrice}) {
+function formatTitleAndDetail({type, actorName, organizationName, parameters}, texts, {formatDate, formatPrice}) {
   switch (type) {
     case 'amended':
     case 'assigned':
-      return {title: text.titles[type](actorName)};
+      return {title: texts.titles[type](actorName)};
     case 'delayed':
       return {
-        title: text.titles.delayed(organizationName, formatDate(parameters.proposedDueDate)),
+        title: texts.titles.delayed(organizationName, formatDate(parameters.proposedDueDate)),
         detail: parameters.reason,
       };
     case 'priceChanged':
       return {
-        title: text.titles.priceChanged(formatPrice(parameters.totalPrice, parameters.currency)),
-        detail: text.priceChangedDetail(formatPrice(parameters.estimatedTotalPrice, parameters.currency)),
+        title: texts.titles.priceChanged(formatPrice(parameters.totalPrice, parameters.currency)),
+        detail: texts.priceChangedDetail(formatPrice(parameters.estimatedTotalPrice, parameters.currency)),
       };
     case 'accountDeleted':
-      return {title: text.titles.accountDeleted(organizationName), detail: text.accountDeletedDetail};
+      return {title: texts.titles.accountDeleted(organizationName), detail: texts.accountDeletedDetail};
     default:
-      return {title: text.titles[type](organizationName), detail: parameters.reason};
+      return {title: texts.titles[type](organizationName), detail: parameters.reason};
   }
 }
 
@@ -38,7 +38,7 @@ export function describeNotification(notification, strings, formatters) {
   const {type, patientName, caseNumber} = notification;
   return {
     ...(APPEARANCES_BY_TYPE[type] ?? {icon: STATUS_ICONS[type], tone: STATUS_TONES[type]}),
-    ...getWording(notification, strings.notifications, formatters),
+    ...formatTitleAndDetail(notification, strings.notifications, formatters),
     caseLabel: joinDetails(patientName, strings.cases.caseNumber(caseNumber)),
   };
 }

@@ -10,7 +10,7 @@ export function UnreadableOutboxScreen({onRetry, archiveQueue}) {
   const strings = useStrings();
   const {title, message, skip, confirm, confirmTitle, confirmMessage} = strings.outbox.unreadable;
   const [isConfirming, setIsConfirming] = useState(false);
-  const archive = useAction(archiveQueue, {onSuccess: onRetry, requiresNetwork: false});
+  const archiveAction = useAction(archiveQueue, {onSuccess: onRetry, requiresNetwork: false});
 
   return (
     <Screen footer={<Button label={skip} variant="dangerText" onPress={() => setIsConfirming(true)} />}>
@@ -26,8 +26,8 @@ export function UnreadableOutboxScreen({onRetry, archiveQueue}) {
           title={confirmTitle}
           message={confirmMessage}
           confirmLabel={confirm}
-          isBusy={archive.isPending}
-          onConfirm={archive.run}
+          isBusy={archiveAction.isPending}
+          onConfirm={archiveAction.run}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import {buildMessageFields} from './messages';
+import {buildMessageFields} from './buildMessageFields';
 import {useOutboxContext, useOutboxState} from './OutboxProvider';
 import {buildSync} from './overlay';
 import {hasEntry} from './state/entries';

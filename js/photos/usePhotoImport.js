@@ -2,14 +2,13 @@ import {useEffect, useRef, useState} from 'react';
 import {useStore} from 'zustand';
 import {MAX_PHOTO_COUNT} from '../../functions/domain/limits';
 import {openCamera, openGallery} from '../../src/components/PhotoPicker';
-import {useOutbox} from '../outbox/OutboxProvider';
 import {AppError} from '../services/AppError';
 import {createImportQueue, selectIsProcessing} from './importQueue';
-import {deleteProcessedPhoto, deleteTemporaryImages, processPhoto} from './processPhoto';
+import {deleteTemporaryImages, processPhoto} from './processPhoto';
 import {usePhotoPicker} from './usePhotoPicker';
 
 /** Takes, picks or receives photos, and passes the temporary files of each to onProcessed, which then owns them. */
-export function useTemporaryPhotoImport(callbacks) {
+export function usePhotoImport(callbacks) {
   const [queue] = useState(createImportQueue);
   const isProcessing = useStore(queue, selectIsProcessing);
   const {runPicker, isCameraDenied} = usePhotoPicker(importPhotos);
@@ -20,7 +19,7 @@ export function useTemporaryPhotoImport(callbacks) {
     callbacksRef.current = callbacks;
   });
 
-  function requireRemainingCount() {
+  function getRemainingCountOrThrow() {
     const photoCount = callbacksRef.current.getPhotoCount();
     if (photoCount >= MAX_PHOTO_COUNT) {
       throw new AppError(`too-many-attachments:${MAX_PHOTO_COUNT}`, `photoCount ${photoCount} is at the limit`);
@@ -30,7 +29,7 @@ export function useTemporaryPhotoImport(callbacks) {
 
   async function importPhoto(sourceUri) {
     try {
-      requireRemainingCount();
+      getRemainingCountOrThrow();
       const processedPhoto = await processPhoto(sourceUri);
       await callbacksRef.current.onProcessed(processedPhoto);
     } finally {
@@ -42,8 +41,8 @@ export function useTemporaryPhotoImport(callbacks) {
     sourceUris.forEach(sourceUri => queue.getState().enqueue(() => importPhoto(sourceUri)));
   }
 
-  function openWithinLimit(openPicker) {
-    return runPicker(() => openPicker(requireRemainingCount()));
+  function openPickerWithinLimit(openPicker) {
+    return runPicker(() => openPicker(getRemainingCountOrThrow()));
   }
 
   return {
@@ -51,22 +50,7 @@ export function useTemporaryPhotoImport(callbacks) {
     isProcessing,
     isCameraDenied,
     importPhotos,
-    takePhoto: () => openWithinLimit(openCamera),
-    pickPhotos: () => openWithinLimit(openGallery),
+    takePhoto: () => openPickerWithinLimit(openCamera),
+    pickPhotos: () => openPickerWithinLimit(openGallery),
   };
-}
-
-/** Imports the photos of a prescription. onPhotoAdded receives each draft photo once it is stored on the device. */
-export function usePhotoImport({caseId, getPhotoCount, onPhotoAdded}) {
-  const {addPhoto} = useOutbox();
-
-  async function storePhoto(processedPhoto) {
-    try {
-      await onPhotoAdded(await addPhoto(caseId, processedPhoto));
-    } finally {
-      await deleteProcessedPhoto(processedPhoto);
-    }
-  }
-
-  return useTemporaryPhotoImport({getPhotoCount, onProcessed: storePhoto});
 }

@@ -6,7 +6,7 @@ import {useDraftAutosave} from './form/useDraftAutosave';
 import {usePrescriptionForm} from './form/usePrescriptionForm';
 import {useStepNavigation} from './form/useStepNavigation';
 import {validatePrescription} from './form/validation';
-import {getSyncNotice} from './layout/DraftNotices';
+import {getSyncNotice} from './layout/PrescriptionNotices';
 import {StepBackSwipe} from './layout/StepBackSwipe';
 import {LinesStep} from './lines/LinesStep';
 import {PatientStep} from './patient/PatientStep';

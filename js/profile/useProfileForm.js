@@ -1,4 +1,4 @@
-import {createFieldErrorHandler} from '../account/fields/createFieldErrorHandler';
+import {createFieldErrorHandler} from '../ui/forms/createFieldErrorHandler';
 import {useDiscardGuard} from '../ui/forms/useDiscardGuard';
 import {useSchemaForm} from '../ui/forms/useSchemaForm';
 import {useAction} from '../ui/useAction';

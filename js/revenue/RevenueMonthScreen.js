@@ -16,7 +16,7 @@ import {PracticeSubtotals} from './PracticeSubtotals';
 import {RevenueCard} from './RevenueCard';
 import {getCompletedPricesQuery, getMonthStatsQuery} from './revenueQueries';
 
-const CasePriceRow = memo(({casePrice}) => {
+const CasePriceRow = memo(function CasePriceRow({casePrice}) {
   const navigation = useNavigation();
   const strings = useStrings();
   const {formatShortDate} = useFormatters();

@@ -1,10 +1,10 @@
 import {useEffect, useRef} from 'react';
 import {newLoginSchema} from '../../../functions/domain/account';
 import {callFunction} from '../../services/callFunction';
+import {createFieldErrorHandler} from '../../ui/forms/createFieldErrorHandler';
 import {useSchemaForm} from '../../ui/forms/useSchemaForm';
 import {useAction} from '../../ui/useAction';
 import {refreshClaims} from '../authentication';
-import {createFieldErrorHandler} from '../fields/createFieldErrorHandler';
 import {useIdentity, useSessionStore} from '../session/SessionProvider';
 import {ensureLogin} from './ensureLogin';
 

@@ -1,7 +1,7 @@
 import {createContext, useContext, useEffect, useState} from 'react';
 import {useStore} from 'zustand';
 import {useServices} from '../../services/ServicesProvider';
-import {createSessionStore, followAuthState} from './sessionStore';
+import {createSessionStore, subscribeToAuthState} from './sessionStore';
 
 const SessionStoreContext = createContext(null);
 
@@ -9,7 +9,7 @@ export function SessionProvider({children}) {
   const {firebase, storage} = useServices();
   const [sessionStore] = useState(() => createSessionStore(storage));
 
-  useEffect(() => followAuthState(sessionStore, firebase), [sessionStore, firebase]);
+  useEffect(() => subscribeToAuthState(sessionStore, firebase), [sessionStore, firebase]);
 
   return <SessionStoreContext value={sessionStore}>{children}</SessionStoreContext>;
 }

@@ -33,8 +33,8 @@ async function readIdentity(user, storedIdentity) {
   }
 }
 
-/** Keeps sessionStore in step with Firebase Auth, and returns the function that stops it. */
-export function followAuthState(sessionStore, {auth}) {
+/** Keeps sessionStore synchronized with Firebase Auth, and returns the function that stops it. */
+export function subscribeToAuthState(sessionStore, {auth}) {
   return onIdTokenChanged(auth, async user => {
     const identity = user && (await readIdentity(user, sessionStore.getState().identity));
     if (auth.currentUser?.uid === user?.uid && !shallow(identity, sessionStore.getState().identity)) {

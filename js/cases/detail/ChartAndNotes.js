@@ -2,8 +2,8 @@ import {StyleSheet} from 'react-native';
 import {useStrings} from '../../strings/LocalizationProvider';
 import {ToothChart} from '../../teeth/ToothChart';
 import {Card} from '../../ui/Card';
+import {LabeledValue} from '../../ui/LabeledValue';
 import {describeEnclosures, formatCasePatientDetails} from './describePrescription';
-import {LabeledValue} from './LabeledValue';
 
 export function ChartAndNotes({labCase}) {
   const strings = useStrings();

@@ -1,5 +1,5 @@
 import {fetchDocument, SERVER_TIMESTAMP, setDocument} from '../../services/documents';
-import {buildMessageFields} from '../messages';
+import {buildMessageFields} from '../buildMessageFields';
 
 export async function sendMessage(session, {documentId, message}) {
   const path = `cases/${message.caseId}/messages/${documentId}`;

@@ -1,5 +1,5 @@
 import {CaseList} from '../../cases/CaseList';
-import {useNewPrescriptionAction} from '../../home/useNewPrescriptionAction';
+import {useNewPrescriptionAction} from '../../prescription/useNewPrescriptionAction';
 import {useIsOnline} from '../../services/ConnectivityProvider';
 import {useStrings} from '../../strings/LocalizationProvider';
 import {EmptyState} from '../../ui/EmptyState';

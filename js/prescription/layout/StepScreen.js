@@ -1,7 +1,7 @@
 import {Screen} from '../../ui/screen/Screen';
 import {ScrollContent} from '../../ui/screen/ScrollContent';
 import {useFieldValue, usePrescription} from '../form/PrescriptionContext';
-import {DraftNotices} from './DraftNotices';
+import {PrescriptionNotices} from './PrescriptionNotices';
 import {StepHeader} from './StepHeader';
 
 /** The frame of a step. A new contentKey remounts the content, scrolled to the top. */
@@ -11,7 +11,7 @@ export function StepScreen({toolbar, footer, contentKey, children}) {
   return (
     <Screen header={<StepHeader />} toolbar={toolbar} footer={footer}>
       <ScrollContent key={contentKey}>
-        <DraftNotices syncNotice={syncNotice} remakeOf={remakeOf} />
+        <PrescriptionNotices syncNotice={syncNotice} remakeOf={remakeOf} />
         {children}
       </ScrollContent>
     </Screen>

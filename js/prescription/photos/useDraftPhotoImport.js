@@ -1,20 +1,26 @@
 import {useEffect, useRef} from 'react';
 import {upsertPhoto} from '../../outbox/drafts';
+import {useOutbox} from '../../outbox/OutboxProvider';
+import {deleteProcessedPhoto} from '../../photos/processPhoto';
 import {usePhotoImport} from '../../photos/usePhotoImport';
 
 /** Imports photos into draft. The next import checks the limit before a render has passed in the previous photo. */
 export function useDraftPhotoImport({id: caseId, draftPhotos}) {
+  const {addPhoto} = useOutbox();
   const photosRef = useRef(draftPhotos);
 
   useEffect(() => {
     photosRef.current = draftPhotos;
   }, [draftPhotos]);
 
-  return usePhotoImport({
-    caseId,
-    getPhotoCount: () => photosRef.current.length,
-    onPhotoAdded: photo => {
+  async function storePhoto(processedPhoto) {
+    try {
+      const photo = await addPhoto(caseId, processedPhoto);
       photosRef.current = upsertPhoto(photosRef.current, photo);
-    },
-  });
+    } finally {
+      await deleteProcessedPhoto(processedPhoto);
+    }
+  }
+
+  return usePhotoImport({getPhotoCount: () => photosRef.current.length, onProcessed: storePhoto});
 }

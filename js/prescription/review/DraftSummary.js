@@ -1,6 +1,6 @@
 import {buildFormValues} from '../form/formValues';
 import {useReferences} from '../form/useReferences';
-import {DraftNotices, getSyncNotice} from '../layout/DraftNotices';
+import {PrescriptionNotices, getSyncNotice} from '../layout/PrescriptionNotices';
 import {PrescriptionSummary} from './PrescriptionSummary';
 
 /** The summary of a stored draft that cannot be edited. */
@@ -8,7 +8,7 @@ export function DraftSummary({draft}) {
   const references = useReferences(draft);
   return (
     <>
-      <DraftNotices syncNotice={getSyncNotice(draft)} remakeOf={draft.remakeOf} />
+      <PrescriptionNotices syncNotice={getSyncNotice(draft)} remakeOf={draft.remakeOf} />
       <PrescriptionSummary values={buildFormValues(draft)} references={references} photos={draft.draftPhotos} />
     </>
   );

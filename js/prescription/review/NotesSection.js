@@ -1,7 +1,7 @@
 import {describeEnclosures} from '../../cases/detail/describePrescription';
-import {LabeledValue} from '../../cases/detail/LabeledValue';
 import {useStrings} from '../../strings/LocalizationProvider';
 import {Card} from '../../ui/Card';
+import {LabeledValue} from '../../ui/LabeledValue';
 import {SectionHeader} from '../../ui/SectionHeader';
 
 export function NotesSection({values, action}) {

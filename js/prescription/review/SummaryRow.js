@@ -1,6 +1,6 @@
-import {LabeledValue} from '../../cases/detail/LabeledValue';
 import {Button} from '../../ui/Button';
 import {IconCircle} from '../../ui/IconCircle';
+import {LabeledValue} from '../../ui/LabeledValue';
 import {Column, Row} from '../../ui/Layout';
 
 /** action takes Button props. */

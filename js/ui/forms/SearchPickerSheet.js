@@ -12,11 +12,11 @@ import {SearchField} from './SearchField';
 /** Lists selectedValue first, and then the other values. describeValue(value) returns a row's {title, subtitle}. */
 export function SearchPickerSheet({title, searchLabel, values, selectedValue, describeValue, onSelect, onClose}) {
   const strings = useStrings();
-  const [query, setQuery] = useState('');
+  const [searchText, setSearchText] = useState('');
   const [options] = useState(() =>
     [...new Set([selectedValue, ...values])].map(value => ({id: value, ...describeValue(value)})),
   );
-  const matches = options.filter(option => matchesSearch(`${option.title} ${option.subtitle}`, query));
+  const matches = options.filter(option => matchesSearch(`${option.title} ${option.subtitle}`, searchText));
   const renderOption = useCallback(
     ({item: {id, ...texts}}) => <OptionRow {...texts} isSelected={id === selectedValue} onPress={() => onSelect(id)} />,
     [selectedValue, onSelect],
@@ -24,10 +24,10 @@ export function SearchPickerSheet({title, searchLabel, values, selectedValue, de
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <SearchField label={searchLabel} value={query} onChangeText={setQuery} />
+      <SearchField label={searchLabel} value={searchText} onChangeText={setSearchText} />
       {matches.length > 0 ? (
         <View role="radiogroup" aria-label={title} style={styles.results}>
-          <List key={query} data={matches} renderItem={renderOption} gap={0} nestedScrollEnabled />
+          <List key={searchText} data={matches} renderItem={renderOption} gap={0} nestedScrollEnabled />
         </View>
       ) : (
         <View style={styles.results}>
@@ -35,7 +35,7 @@ export function SearchPickerSheet({title, searchLabel, values, selectedValue, de
             icon="magnify"
             tone="neutral"
             title={strings.common.noResultsTitle}
-            message={strings.common.noResultsMessage(query)}
+            message={strings.common.noResultsMessage(searchText)}
           />
         </View>
       )}

@@ -1,10 +1,10 @@
 import {StyleSheet} from 'react-native';
 import {useFormatters, useStrings} from '../../../strings/LocalizationProvider';
+import {LabeledValue} from '../../../ui/LabeledValue';
 import {Row} from '../../../ui/Layout';
 import {Pill} from '../../../ui/Pill';
 import {countDaysUntilDue, isOverdue} from '../../dueDates';
 import {useGetLabToday} from '../../useGetLabToday';
-import {LabeledValue} from '../LabeledValue';
 
 function CaseDate({label, date, color}) {
   const {formatDate} = useFormatters();

@@ -1,5 +1,5 @@
-import {Column} from '../../ui/Layout';
-import {Text} from '../../ui/Text';
+import {Column} from './Layout';
+import {Text} from './Text';
 
 /** A caption above a value. Other props go to the value's Text. */
 export function LabeledValue({label, value, style, ...textProps}) {

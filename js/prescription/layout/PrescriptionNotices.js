@@ -15,7 +15,7 @@ function describeRemake({caseNumber, reason}, strings) {
   return joinDetails(title, strings.restorations.remakeReasons[reason]);
 }
 
-export function DraftNotices({syncNotice, remakeOf}) {
+export function PrescriptionNotices({syncNotice, remakeOf}) {
   const strings = useStrings();
   const {caseId} = useRoute().params;
   return (
