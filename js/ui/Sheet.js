@@ -3,6 +3,7 @@ import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {SafeAreaProvider, useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useFocusRestoration} from '../../src/components/FocusRestoration';
 import {useStrings} from '../strings/LocalizationProvider';
 import {createUseStyles} from '../theme/createUseStyles';
 import {RADII, SCREEN_MARGIN} from '../theme/metrics';
@@ -50,6 +51,7 @@ function SheetPanel({title, onClose, footer, children}) {
 
 /** A bottom sheet, or a dialog in the wide layout. It is open while it is rendered. */
 export function Sheet(props) {
+  useFocusRestoration();
   return (
     <Modal
       aria-label={props.title}
