@@ -6,6 +6,7 @@ import {Button} from '../ui/Button';
 import {EmptyState} from '../ui/EmptyState';
 import {Column} from '../ui/Layout';
 import {QueryState} from '../ui/QueryState';
+import {openTab} from '../ui/screen/openTab';
 import {Sheet} from '../ui/Sheet';
 import {ListSkeleton} from '../ui/Skeleton';
 import {Text} from '../ui/Text';
@@ -49,7 +50,7 @@ export function AssignSheet({labCase, onClose}) {
 
   function openEmployees() {
     onClose();
-    navigation.popTo('Tabs', {screen: 'Employees'});
+    openTab(navigation, 'Employees');
   }
 
   const unassignButton = (

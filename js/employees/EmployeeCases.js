@@ -6,6 +6,7 @@ import {usePagedQuery} from '../services/queries/usePagedQuery';
 import {useStrings} from '../strings/LocalizationProvider';
 import {EmptyState} from '../ui/EmptyState';
 import {QueryState} from '../ui/QueryState';
+import {openTab} from '../ui/screen/openTab';
 import {getAssignedClosedCasesQuery} from './employeeQueries';
 
 /** Lists the cases of employee (from useEmployees) under header: open ones by urgency, then closed ones in pages. */
@@ -24,7 +25,7 @@ export function EmployeeCases({employee: {id, openCases}, header}) {
   const inboxAction = {
     label: strings.employees.openInbox,
     variant: 'tonal',
-    onPress: () => navigation.popTo('Tabs', {screen: 'Home'}),
+    onPress: () => openTab(navigation, 'Home'),
   };
   const emptyList = (
     <QueryState query={closedQuery}>

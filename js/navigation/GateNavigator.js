@@ -4,7 +4,8 @@ import {OfflineNotice} from '../account/OfflineNotice';
 import {ScreenBannerContext} from '../ui/screen/Screen';
 import {buildGateLinking} from './linking';
 import {NavigationRoot} from './NavigationRoot';
-import {renderScreenBoundary, useStackScreenOptions} from './screenOptions';
+import {renderScreenBoundary} from './renderScreenBoundary';
+import {useStackScreenOptions} from './screenOptions';
 
 const Stack = createStackNavigator();
 

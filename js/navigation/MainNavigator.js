@@ -5,11 +5,13 @@ import {NotificationBanner} from '../notifications/NotificationBanner';
 import {PrescriptionPrefetch} from '../prescription/PrescriptionPrefetch';
 import {useCanViewReports} from '../reports/useCanViewReports';
 import {useIsOnline} from '../services/ConnectivityProvider';
+import {TABS_ROUTE_NAME} from '../ui/screen/openTab';
 import {SplashScreen} from '../ui/screen/SplashScreen';
-import {buildMainLinking, getStackRoutes, getTabRoutes, TABS_ROUTE_NAME} from './linking';
+import {buildMainLinking, getStackRoutes, getTabRoutes} from './linking';
 import {NavigationRoot} from './NavigationRoot';
+import {renderScreenBoundary} from './renderScreenBoundary';
 import {MAIN_ROUTES} from './routes';
-import {renderScreenBoundary, useStackScreenOptions} from './screenOptions';
+import {useStackScreenOptions} from './screenOptions';
 import {SplitStack} from './SplitStack';
 import {TabNavigator} from './TabNavigator';
 

@@ -2,6 +2,7 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {useTheme} from 'react-native-paper';
 import {useStrings} from '../strings/LocalizationProvider';
+import {joinDetails} from '../utilities/joinDetails';
 import {usePendingLinkState} from './pendingLink';
 
 export function NavigationRoot({routes, linking, children}) {
@@ -15,7 +16,7 @@ export function NavigationRoot({routes, linking, children}) {
 
   function formatPageTitle(options, focusedRoute) {
     const title = routes.find(route => route.name === focusedRoute?.name)?.getTitle(strings);
-    return [title, strings.common.appName].filter(Boolean).join(' · ');
+    return joinDetails(title, strings.common.appName);
   }
 
   return (

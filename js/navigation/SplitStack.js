@@ -12,8 +12,8 @@ import {createUseStyles} from '../theme/createUseStyles';
 import {useIsWideLayout} from '../theme/useIsWideLayout';
 import {EmptyState} from '../ui/EmptyState';
 import {DetailParamsContext} from '../ui/screen/DetailParamsContext';
+import {openTab} from '../ui/screen/openTab';
 import {ScreenBannerContext} from '../ui/screen/Screen';
-import {TABS_ROUTE_NAME} from './linking';
 import {ScreenBanners} from './ScreenBanners';
 import {SideMenu} from './SideMenu';
 import {createSplitStackRouter} from './splitStackRouter';
@@ -65,7 +65,7 @@ function SplitStackNavigator({routes, ...builderOptions}) {
     if (parentTab) {
       tabsDescriptor.navigation.navigate(name);
     } else {
-      navigation.popTo(TABS_ROUTE_NAME, {screen: name});
+      openTab(navigation, name);
     }
   }
 

@@ -5,7 +5,7 @@ import {StyleSheet} from 'react-native';
 import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Layer} from '../../src/components/Layer';
 import {useIsWideLayout} from '../theme/useIsWideLayout';
-import {renderScreenBoundary} from './screenOptions';
+import {renderScreenBoundary} from './renderScreenBoundary';
 import {TabBar} from './TabBar';
 
 const Tab = createBottomTabNavigator();

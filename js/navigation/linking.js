@@ -1,6 +1,5 @@
 import {getStateFromPath} from '@react-navigation/native';
-
-export const TABS_ROUTE_NAME = 'Tabs';
+import {TABS_ROUTE_NAME} from '../ui/screen/openTab';
 
 const LINK_PREFIXES = ['cuspline://'];
 

@@ -1,9 +1,6 @@
-import {ErrorBoundary} from 'react-error-boundary';
 import {Platform} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useIsWideLayout} from '../theme/useIsWideLayout';
-import {CrashScreen} from '../ui/screen/CrashScreen';
-import {StackHeader} from '../ui/screen/StackHeader';
 
 export function useStackScreenOptions() {
   const isWideLayout = useIsWideLayout();
@@ -16,12 +13,4 @@ export function useStackScreenOptions() {
     gestureEnabled: Platform.OS === 'ios',
     ...((isWideLayout || isMotionReduced) && {animation: 'none'}),
   };
-}
-
-/** Confines a rendering error to its screen, so that the user can go back or try again. */
-export function renderScreenBoundary({navigation, children}) {
-  const renderFallback = ({resetErrorBoundary}) => (
-    <CrashScreen header={navigation.canGoBack() && <StackHeader />} resetErrorBoundary={resetErrorBoundary} />
-  );
-  return <ErrorBoundary fallbackRender={renderFallback}>{children}</ErrorBoundary>;
 }

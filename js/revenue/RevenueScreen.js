@@ -6,6 +6,7 @@ import {useFormatters, useStrings} from '../strings/LocalizationProvider';
 import {EmptyState} from '../ui/EmptyState';
 import {GroupedList} from '../ui/lists/GroupedList';
 import {QueryState} from '../ui/QueryState';
+import {openTab} from '../ui/screen/openTab';
 import {SectionHeader} from '../ui/SectionHeader';
 import {AmountRow} from './AmountRow';
 import {ExportScreen} from './ExportScreen';
@@ -35,7 +36,7 @@ export function RevenueScreen({navigation}) {
   // A month with only cancellations has statistics too.
   const revenueMonths = statsQuery.data?.filter(stats => stats.completedCount > 0) ?? [];
   const hasCases = revenueMonths.length > 0;
-  const openInboxAction = {label: strings.revenue.openInbox, onPress: () => navigation.popTo('Tabs', {screen: 'Home'})};
+  const openInboxAction = {label: strings.revenue.openInbox, onPress: () => openTab(navigation, 'Home')};
   const header = (
     <>
       <RevenueChart monthlyStats={revenueMonths} />
