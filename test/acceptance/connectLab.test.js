@@ -16,5 +16,5 @@ it('acceptance check 2: a lab’s active items appear under Labs once the dentis
 
   expect(await screen.findByText('Zirconia crown')).toBeOnTheScreen();
   expect(screen.getByText('$120.00')).toBeOnTheScreen();
-  expect(screen.queryByText('Gold crown')).toBeNull();
+  expect(screen.queryByText('Gold crown')).not.toBeOnTheScreen();
 });

@@ -39,7 +39,7 @@ describe('acceptance check 11: an employee with no assignments', () => {
 
     await screen.findByText(EMPTY_INBOX_MESSAGE);
 
-    expect(screen.queryByText('Maria Santos')).toBeNull();
+    expect(screen.queryByText('Maria Santos')).not.toBeOnTheScreen();
   });
 
   it('has only the Home and Profile tabs', async () => {

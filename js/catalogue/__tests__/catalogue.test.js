@@ -109,7 +109,7 @@ describe('a stored catalogue item', () => {
 
     await screen.findByText(/it can be deactivated but not deleted/);
 
-    expect(screen.queryByRole('button', {name: 'Delete item'})).toBeNull();
+    expect(screen.queryByRole('button', {name: 'Delete item'})).not.toBeOnTheScreen();
   });
 
   it('cannot be saved once the subscription lapses', async () => {

@@ -95,7 +95,7 @@ describe('a thread longer than a page', () => {
     await openChat(dentist, labCase);
 
     expect(await screen.findByText(`Message ${MESSAGE_COUNT}`)).toBeOnTheScreen();
-    expect(screen.queryByText('Message 2')).toBeNull();
+    expect(screen.queryByText('Message 2')).not.toBeOnTheScreen();
   });
 
   it('loads the earlier page at the top', async () => {
@@ -132,7 +132,7 @@ describe('access to a chat', () => {
     await openChat(scenario.dentist, labCase);
 
     expect(screen.getByText(/^This chat is read-only/)).toBeVisible();
-    expect(screen.queryByLabelText('Message')).toBeNull();
+    expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
   });
 
   it('cannot send typed text once the subscription lapses', async () => {

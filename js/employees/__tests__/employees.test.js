@@ -152,7 +152,7 @@ describe('an employee', () => {
 
     expect(await screen.findByText('Noor Haddad')).toBeOnTheScreen();
     expect(screen.getByText('Liam Novak')).toBeOnTheScreen();
-    expect(screen.queryByText('Erik Lund')).toBeNull();
+    expect(screen.queryByText('Erik Lund')).not.toBeOnTheScreen();
   });
 
   it('is removed after a confirmation that counts the cases to be unassigned', async () => {

@@ -43,7 +43,7 @@ describe('an inbox of three cases', () => {
   it('re-renders no card for a search keystroke', async () => {
     await enterText(/or case number$/, 'l');
 
-    await waitFor(() => expect(screen.queryByText('Erik Berg')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Erik Berg')).not.toBeOnTheScreen());
     expect(getRenderedPatientNames()).toEqual([]);
   });
 });

@@ -53,7 +53,7 @@ describe('a Sent card', () => {
 
     await pressControl('radio', /Ines Duarte/);
 
-    await waitFor(() => expect(screen.queryByRole('radio')).toBeNull());
+    await waitFor(() => expect(screen.queryByRole('radio')).not.toBeOnTheScreen());
     expect(await screen.findByRole('button', {name: /Sent · Ines Duarte/})).toBeOnTheScreen();
   });
 
@@ -64,7 +64,7 @@ describe('a Sent card', () => {
 
     await pressButton('Unassign');
 
-    await waitFor(() => expect(screen.queryByText('Unassign')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Unassign')).not.toBeOnTheScreen());
     expect(await screen.findByRole('button', {name: /^Assign/})).toBeOnTheScreen();
   });
 
@@ -162,6 +162,6 @@ describe('an inbox with assigned and unassigned cases', () => {
     await launchApp({account: employee});
 
     expect(await screen.findByRole('button', {name: /^Accept ·/})).toBeEnabled();
-    expect(screen.queryByRole('button', {name: /assign/i})).toBeNull();
+    expect(screen.queryByRole('button', {name: /assign/i})).not.toBeOnTheScreen();
   });
 });

@@ -79,7 +79,7 @@ describe('the list', () => {
     await pressButton('Mark all as read');
 
     await waitFor(async () => expect(await readUnreadNotifications(scenario.dentist)).toEqual([]));
-    await waitFor(() => expect(screen.queryByText('Mark all as read')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Mark all as read')).not.toBeOnTheScreen());
   });
 });
 
@@ -94,7 +94,7 @@ describe('the banner', () => {
     await pressButton(/Northlight Lab accepted your case/);
 
     expect(await screen.findByText('Light contacts')).toBeOnTheScreen();
-    expect(screen.queryByText('Northlight Lab accepted your case')).toBeNull();
+    expect(screen.queryByText('Northlight Lab accepted your case')).not.toBeOnTheScreen();
   });
 
   it('announces only the notifications that arrive after the start', async () => {

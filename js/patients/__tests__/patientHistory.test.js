@@ -93,7 +93,9 @@ describe('Patient History', () => {
     await openHistory();
 
     expect(await screen.findByText('Accepted')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', {name: /^(Edit patient|Delete patient|New prescription)$/})).toBeNull();
+    expect(
+      screen.queryByRole('button', {name: /^(Edit patient|Delete patient|New prescription)$/}),
+    ).not.toBeOnTheScreen();
   });
 
   it('disables every action once the subscription lapses', async () => {

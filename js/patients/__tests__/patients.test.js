@@ -76,7 +76,7 @@ describe('patient search', () => {
     await enterText('Name or reference', searchText);
 
     expect(await screen.findByText('José Muñoz')).toBeOnTheScreen();
-    expect(screen.queryByText('Ana Ruiz')).toBeNull();
+    expect(screen.queryByText('Ana Ruiz')).not.toBeOnTheScreen();
   });
 
   it('offers the next page when the first has no match for every word', async () => {
@@ -110,7 +110,7 @@ describe('patient search', () => {
     await enterText('Name or reference', 'nov');
 
     expect(await screen.findByText('Liam Novak')).toBeOnTheScreen();
-    expect(screen.queryByText('Maria Santos')).toBeNull();
+    expect(screen.queryByText('Maria Santos')).not.toBeOnTheScreen();
   });
 });
 
@@ -196,7 +196,7 @@ describe('a new patient', () => {
     await pressButton('Close');
     await pressButton('Discard');
 
-    expect(screen.queryByLabelText('Full name')).toBeNull();
-    expect(screen.queryByText('Discard your changes?')).toBeNull();
+    expect(screen.queryByLabelText('Full name')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen();
   });
 });

@@ -166,7 +166,7 @@ describe('teeth and lines', () => {
 
     await pressTiles('Zirconia crown');
 
-    expect(screen.queryByRole('button', {name: 'Review'})).toBeNull();
+    expect(screen.queryByRole('button', {name: 'Review'})).not.toBeOnTheScreen();
   });
 });
 

@@ -78,7 +78,7 @@ describe('the organization', () => {
     await openProfile(await createEmployee(await createLabOwner()));
 
     expect(screen.getAllByText('Northlight Lab')).toHaveLength(2);
-    expect(screen.queryByRole('button', {name: /Northlight Lab/})).toBeNull();
+    expect(screen.queryByRole('button', {name: /Northlight Lab/})).not.toBeOnTheScreen();
   });
 });
 
@@ -131,7 +131,7 @@ describe('the plan', () => {
     await openProfile(await createEmployee(await createLabOwner()));
 
     expect(screen.getByText('Your lab’s plan')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', {name: 'Restore purchase'})).toBeNull();
+    expect(screen.queryByRole('button', {name: 'Restore purchase'})).not.toBeOnTheScreen();
   });
 });
 

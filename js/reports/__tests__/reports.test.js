@@ -72,7 +72,7 @@ describe('an employee’s report', () => {
   });
 
   it('has only the enabled sections, and no revenue', () => {
-    expect(screen.queryByText(/Turnaround|Cases by status|Remake rate|Revenue|\$/)).toBeNull();
+    expect(screen.queryByText(/Turnaround|Cases by status|Remake rate|Revenue|\$/)).not.toBeOnTheScreen();
   });
 
   it('gains a section when the owner enables it', async () => {

@@ -53,7 +53,7 @@ it.each([
 it('shows no amounts without currency', async () => {
   await renderComponent(<LinesCard lines={[BRIDGE]} />);
 
-  expect(screen.queryByText(/140|420|Total/)).toBeNull();
+  expect(screen.queryByText(/140|420|Total/)).not.toBeOnTheScreen();
 });
 
 it('shows a price of zero', async () => {
@@ -65,7 +65,7 @@ it('shows a price of zero', async () => {
 it('shows no total while a line has no price', async () => {
   await renderComponent(<LinesCard lines={[BRIDGE_SUMMARY, NIGHT_GUARD]} currency="USD" />);
 
-  expect(screen.queryByText('Total')).toBeNull();
+  expect(screen.queryByText('Total')).not.toBeOnTheScreen();
 });
 
 it('accepts a line summary', async () => {

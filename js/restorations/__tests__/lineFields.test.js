@@ -142,7 +142,7 @@ describe('zones', () => {
   it.each(['denture', 'other', undefined])('offers no zones for restorationType %s', async restorationType => {
     await renderLineForm(restorationType);
 
-    expect(screen.queryByRole('button', {name: 'Add zones or stump'})).toBeNull();
+    expect(screen.queryByRole('button', {name: 'Add zones or stump'})).not.toBeOnTheScreen();
   });
 });
 
@@ -150,7 +150,7 @@ describe('design details', () => {
   it.each(['veneer', 'other', undefined])('offers none for restorationType %s', async restorationType => {
     await renderLineForm(restorationType);
 
-    expect(screen.queryByText('Design details')).toBeNull();
+    expect(screen.queryByText('Design details')).not.toBeOnTheScreen();
   });
 
   it('stores the system, platform and retention of an implant crown', async () => {

@@ -65,7 +65,7 @@ describe('an account that never subscribed', () => {
     await pressButton('Subscribe');
 
     await screen.findByText('Purchase cancelled. You were not charged.');
-    expect(screen.queryByRole('button', {name: 'Retry'})).toBeNull();
+    expect(screen.queryByRole('button', {name: 'Retry'})).not.toBeOnTheScreen();
   });
 
   it('completes a failed purchase by Retry', async () => {
@@ -103,7 +103,7 @@ describe('an account that never subscribed', () => {
 
     await screen.findByText('No store is connected');
 
-    expect(screen.queryByRole('button', {name: 'Subscribe'})).toBeNull();
+    expect(screen.queryByRole('button', {name: 'Subscribe'})).not.toBeOnTheScreen();
   });
 
   it('reaches Home when the operator grants a subscription', async () => {
@@ -152,7 +152,7 @@ describe('a lapsed account', () => {
     await launchApp({account: await createEmployee(labOwner), path: 'subscription'});
 
     await screen.findByText(/Ask the owner to renew it/);
-    expect(screen.queryByRole('button', {name: /Renew/})).toBeNull();
+    expect(screen.queryByRole('button', {name: /Renew/})).not.toBeOnTheScreen();
   });
 });
 

@@ -68,7 +68,7 @@ it('selects nothing when a touch becomes a scroll', async () => {
   await fireEventAsync(surface, 'pressIn', {nativeEvent: {locationX: 40, locationY: 200}});
   await fireEventAsync(surface, 'pressOut');
 
-  expect(screen.queryByRole('checkbox', {checked: true})).toBeNull();
+  expect(screen.queryByRole('checkbox', {checked: true})).not.toBeOnTheScreen();
 });
 
 it('checks the teeth of a bridge and names its pontic', async () => {
@@ -131,5 +131,5 @@ it('is an image with a text alternative without onPressTooth', async () => {
   await renderComponent(<ToothChart lines={[BRIDGE, PRIMARY_CROWN]} />);
 
   expect(screen.getByRole('img', {name: 'Tooth chart: FDI 14–16, 55'})).toBeOnTheScreen();
-  expect(screen.queryByRole('checkbox')).toBeNull();
+  expect(screen.queryByRole('checkbox')).not.toBeOnTheScreen();
 });

@@ -82,7 +82,7 @@ describe('the dentist’s correction', () => {
 
     await openCaseDetail(scenario.dentist, labCase);
 
-    expect(screen.queryByText('Correct shade or details')).toBeNull();
+    expect(screen.queryByText('Correct shade or details')).not.toBeOnTheScreen();
   });
 
   it('is recorded once when it is sent again after a lost response', async () => {
@@ -113,7 +113,7 @@ describe('the lab', () => {
     await pressButton('Acknowledge');
 
     await screen.findByRole('button', {name: 'Mark Completed', disabled: false});
-    expect(screen.queryByText('Dr Ada Okafor amended this case')).toBeNull();
+    expect(screen.queryByText('Dr Ada Okafor amended this case')).not.toBeOnTheScreen();
   });
 
   it('keeps every amendment on the timeline, with its acknowledgement', async () => {

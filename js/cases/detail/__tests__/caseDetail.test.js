@@ -88,9 +88,9 @@ describe('amounts', () => {
 
     await openCaseDetail(employee, labCase);
 
-    expect(screen.queryByText(/\$/)).toBeNull();
+    expect(screen.queryByText(/\$/)).not.toBeOnTheScreen();
     // The rules refuse an employee's read of casePrices, which would show this notice.
-    expect(screen.queryByText('Part of this case could not be loaded')).toBeNull();
+    expect(screen.queryByText('Part of this case could not be loaded')).not.toBeOnTheScreen();
   });
 });
 

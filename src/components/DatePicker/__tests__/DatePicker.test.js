@@ -73,7 +73,7 @@ describe('DatePicker on iOS', () => {
 
     await userEvent.press(screen.getByRole('button', {name: LABEL}));
 
-    expect(screen.queryByTestId(INLINE_CALENDAR_TEST_ID)).toBeNull();
+    expect(screen.queryByTestId(INLINE_CALENDAR_TEST_ID)).not.toBeOnTheScreen();
   });
 
   it('applies the theme and locale to the calendar', async () => {
@@ -101,7 +101,7 @@ describe('DatePicker on Android', () => {
 
     await openDatePicker(LABEL);
 
-    expect(screen.queryByTestId(INLINE_CALENDAR_TEST_ID)).toBeNull();
+    expect(screen.queryByTestId(INLINE_CALENDAR_TEST_ID)).not.toBeOnTheScreen();
   });
 
   it('reports nothing until the dialog is confirmed', async () => {
