@@ -4,9 +4,10 @@ import {normalizeDraft} from '../../js/outbox/drafts';
 import {assignCase} from '../functions/support/cases';
 import {createEmployee, lapseSubscription, renewSubscription} from '../support/accounts';
 import {writeDocument} from '../support/adminDocuments';
-import {findTimelineEntry, launchReadOnlyApp, openCaseDetail, waitForCaseToLoad} from '../support/caseDetail';
+import {findTimelineEntry, openCaseDetail, waitForCaseToLoad} from '../support/caseDetail';
 import {createScenario, createSentCase, getDateInDays} from '../support/fixtures';
 import {pressButton} from '../support/interactions';
+import {launchReadOnlyApp} from '../support/phoneApp';
 
 const OWNER_PROMPT = 'Your plan has ended: view only.';
 const EMPLOYEE_PROMPT = 'Your lab’s plan has ended: view only. Ask the owner to renew it.';

@@ -2,7 +2,7 @@ import {expireSubscription} from '../../dev/controls/expireSubscription';
 import {fetchCurrentSubscription} from '../../js/services/adapters/fetchCurrentSubscription';
 import {createDentist} from '../support/accounts';
 import {getClient} from '../support/clients';
-import {TEST_PROJECT} from '../support/emulators';
+import {TEST_PROJECT} from '../support/testProject';
 import {NO_SUBSCRIPTION} from './subscriptionServiceContract';
 
 it("lapses the signed-in account's plan", async () => {

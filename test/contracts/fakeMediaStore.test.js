@@ -1,6 +1,6 @@
 import {createFakeMediaStore, SLOW_MODE_DELAY_MS} from '../../dev/fakeMediaStore';
 import {createSignedOutClient} from '../support/clients';
-import {TEST_PROJECT} from '../support/emulators';
+import {TEST_PROJECT} from '../support/testProject';
 import {describeMediaStore} from './mediaStoreContract';
 
 const {host, emulators, projectId} = TEST_PROJECT;

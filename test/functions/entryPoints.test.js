@@ -1,7 +1,7 @@
 import {execFile} from 'node:child_process';
 import {pathToFileURL} from 'node:url';
 import {promisify} from 'node:util';
-import {TEST_PROJECT} from '../support/emulators';
+import {TEST_PROJECT} from '../support/testProject';
 
 async function listExports(entryPath) {
   const source = `import('${pathToFileURL(entryPath)}').then(entry => console.log(JSON.stringify(Object.keys(entry))))`;

@@ -2,7 +2,7 @@ import {execFile} from 'node:child_process';
 import {promisify} from 'node:util';
 import {createDentist, createEmployee, createLabOwner} from '../support/accounts';
 import {readDocument} from '../support/adminDocuments';
-import {TEST_PROJECT} from '../support/emulators';
+import {TEST_PROJECT} from '../support/testProject';
 
 const SCRIPT_PATH = require.resolve('../../functions/scripts/grantSubscription.js');
 

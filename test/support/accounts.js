@@ -3,7 +3,7 @@ import {generateCode} from '../../functions/common/generateCode';
 import {DAY_MS} from '../../functions/domain/dates';
 import {REPORT_SECTIONS} from '../../functions/domain/reports';
 import {writeDocument} from './adminDocuments';
-import {TEST_PROJECT} from './emulators';
+import {TEST_PROJECT} from './testProject';
 
 async function callAuthEmulator(method, body) {
   const {host, emulators, projectId} = TEST_PROJECT;

@@ -12,7 +12,8 @@ import {
   where,
 } from 'firebase/firestore';
 import {parseSnapshot} from '../../functions/domain/snapshots';
-import {createTestApp, TEST_PROJECT} from './emulators';
+import {createTestApp} from './emulators';
+import {TEST_PROJECT} from './testProject';
 
 // The emulator skips the security rules for the "owner" token.
 const firestore = getFirestore(createTestApp());

@@ -1,7 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {screen, waitFor} from '@testing-library/react-native';
 import {callAs} from './clients';
-import {pressButton} from './interactions';
 import {launchApp} from './phoneApp';
 
 /** Waits for the timeline entry whose text matches name. */
@@ -19,12 +18,6 @@ export async function openCaseDetail(account, labCase) {
   const app = await launchApp({account, path: `cases/${labCase.id}`});
   await waitForCaseToLoad(app.view);
   return app;
-}
-
-/** Launches the app of a lapsed account at path, and passes the Paywall. */
-export async function launchReadOnlyApp(account, path) {
-  await launchApp({account, path});
-  await pressButton('Continue read-only');
 }
 
 export function amendFirstLine(dentist, labCase, lineUpdates) {

@@ -2,7 +2,8 @@ import {initializeAuth, inMemoryPersistence, signInWithEmailAndPassword} from 'f
 import {getFirestore} from 'firebase/firestore';
 import {getFunctions, httpsCallable} from 'firebase/functions';
 import {connectEmulators} from '../../dev/connectEmulators';
-import {createTestApp, TEST_PROJECT} from './emulators';
+import {createTestApp} from './emulators';
+import {TEST_PROJECT} from './testProject';
 
 const clientPromisesByEmail = new Map();
 

@@ -7,7 +7,8 @@ import {Linking} from 'react-native';
 import {createDevServices} from '../../dev/createDevServices';
 import {signIn} from '../../js/account/authentication';
 import {App} from '../../js/App';
-import {TEST_PROJECT} from './emulators';
+import {pressButton} from './interactions';
+import {TEST_PROJECT} from './testProject';
 
 /** A device keeps its storage across restarts. Assign to modes to change how the fakes behave. */
 function createDevice() {
@@ -38,4 +39,10 @@ export async function terminateApp({services, view}) {
 export async function restartApp(app, {path} = {}) {
   await terminateApp(app);
   return launchApp({device: app.device, path});
+}
+
+/** Launches the app of a lapsed account at path, and passes the Paywall. */
+export async function launchReadOnlyApp(account, path) {
+  await launchApp({account, path});
+  await pressButton('Continue read-only');
 }

@@ -6,6 +6,7 @@ import {callAs} from '../../../test/support/clients';
 import {createScenario} from '../../../test/support/fixtures';
 import {enterText, pressButton} from '../../../test/support/interactions';
 import {launchApp} from '../../../test/support/phoneApp';
+import {waitForPersistedTexts} from '../../../test/support/prescriptionForm';
 import {enterCredentials, findSelectedTab} from '../../../test/support/session';
 import {getOutboxStorageKey} from '../../outbox/state/outboxStore';
 
@@ -86,7 +87,7 @@ describe('an employee who is removed while the app is open', () => {
     await createCase(scenario, getAssigneeFields(employee));
     const {device} = await launchApp({account: employee});
     await screen.findByText('Maria Santos');
-    await waitFor(async () => expect(await device.storage.getItem('query-cache')).toContain('Maria Santos'));
+    await waitForPersistedTexts({device}, ['Maria Santos']);
     await device.storage.setItem(`${getOutboxStorageKey(employee.userId)}:unsent-text:case-1`, 'The margin is unclear');
     await callAs(scenario.labOwner, 'removeEmployee', {employeeId: employee.userId});
     await waitFor(async () => expect(await device.storage.getItem('session')).toContain('"orgId":null'));

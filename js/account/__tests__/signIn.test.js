@@ -3,11 +3,12 @@ import {Linking} from 'react-native';
 import {setIsConnected} from '../../../test/nativeModules/netInfo';
 import {createDentist, createLabOwner, disableLogin, generateCredentials} from '../../../test/support/accounts';
 import {callAs} from '../../../test/support/clients';
-import {TEST_PROJECT} from '../../../test/support/emulators';
 import {enterText, pressButton, pressControl} from '../../../test/support/interactions';
 import {launchApp, restartApp} from '../../../test/support/phoneApp';
+import {waitForPersistedTexts} from '../../../test/support/prescriptionForm';
 import {failNextRequest} from '../../../test/support/requestFailures';
 import {enterCredentials, findSelectedTab, submitSignIn} from '../../../test/support/session';
+import {TEST_PROJECT} from '../../../test/support/testProject';
 
 async function fetchSentEmails() {
   const {host, emulators, projectId} = TEST_PROJECT;
@@ -127,7 +128,7 @@ describe('a link', () => {
 describe('the session', () => {
   async function launchWithStoredCache() {
     const app = await launchApp({account: await createDentist(), path: 'profile'});
-    await waitFor(async () => expect(await app.device.storage.getItem('query-cache')).toContain('cuspline.monthly'));
+    await waitForPersistedTexts(app, ['cuspline.monthly']);
     return app;
   }
 

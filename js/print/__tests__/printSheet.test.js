@@ -5,9 +5,10 @@ import {assignCase} from '../../../test/functions/support/cases';
 import {setDeviceSettings} from '../../../test/nativeModules/localize';
 import {createEmployee, lapseSubscription} from '../../../test/support/accounts';
 import {updateDocument} from '../../../test/support/adminDocuments';
-import {launchReadOnlyApp, openCaseDetail} from '../../../test/support/caseDetail';
+import {openCaseDetail} from '../../../test/support/caseDetail';
 import {createScenario, createSentCase} from '../../../test/support/fixtures';
 import {pressButton} from '../../../test/support/interactions';
+import {launchReadOnlyApp} from '../../../test/support/phoneApp';
 
 let scenario;
 let labCase;

@@ -2,7 +2,7 @@ import {readFileSync} from 'node:fs';
 import {initializeTestEnvironment} from '@firebase/rules-unit-testing';
 import {initializeApp} from 'firebase/app';
 import {connectFirestoreEmulator, doc, getFirestore, setLogLevel, writeBatch} from 'firebase/firestore';
-import {TEST_PROJECT} from '../../support/emulators';
+import {TEST_PROJECT} from '../../support/testProject';
 import {CALLERS} from './callers';
 import {DOCUMENTS} from './documents';
 import {buildQuery} from './requests';

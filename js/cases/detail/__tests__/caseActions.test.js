@@ -2,14 +2,10 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {createCaseWithStatus, readCase} from '../../../../test/functions/support/cases';
 import {setIsConnected} from '../../../../test/nativeModules/netInfo';
 import {createEmployee, lapseSubscription} from '../../../../test/support/accounts';
-import {
-  findTimelineEntry,
-  launchReadOnlyApp,
-  openCaseDetail,
-  waitForCaseToLoad,
-} from '../../../../test/support/caseDetail';
+import {findTimelineEntry, openCaseDetail, waitForCaseToLoad} from '../../../../test/support/caseDetail';
 import {createScenario, transitionCase} from '../../../../test/support/fixtures';
 import {enterText, pressButton, pressControl} from '../../../../test/support/interactions';
+import {launchReadOnlyApp} from '../../../../test/support/phoneApp';
 
 const OFFLINE_BANNER = 'You are offline. Changes need a connection.';
 

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {createDevServices} from '../../../../dev/createDevServices';
 import {createLocalFiles} from '../../../../src/components/LocalFiles';
-import {TEST_PROJECT} from '../../../../test/support/emulators';
+import {TEST_PROJECT} from '../../../../test/support/testProject';
 import {signIn} from '../../../account/authentication';
 import {createOutbox} from '../../createOutbox';
 import {createOutboxSession} from '../../outboxSession';
