@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useStrings} from '../strings/LocalizationProvider';
 import {Button} from '../ui/Button';
 import {ConfirmSheet} from '../ui/ConfirmSheet';
+import {closeFocusedScreen} from '../ui/screen/closeFocusedScreen';
 import {useAction} from '../ui/useAction';
 import {removeEmployee} from './employeeActions';
 
@@ -17,10 +18,7 @@ export function RemoveEmployeeButton({employee, disabled}) {
   const removeAction = useAction(removeEmployee, {
     onSuccess: () => {
       setIsConfirming(false);
-      // The owner may already have left while the call was in flight.
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      closeFocusedScreen(navigation);
     },
   });
 

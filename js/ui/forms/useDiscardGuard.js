@@ -2,6 +2,7 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {useStrings} from '../../strings/LocalizationProvider';
 import {ConfirmSheet} from '../ConfirmSheet';
+import {closeFocusedScreen} from '../screen/closeFocusedScreen';
 
 /**
  * Asks before any back action removes a screen whose form isDirty. The screen renders discardSheet, and calls
@@ -23,10 +24,7 @@ export function useDiscardGuard(isDirty, {title, message} = {}) {
 
   function closeScreen() {
     isSavedRef.current = true;
-    // The user may already have left while the save was in flight.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeFocusedScreen(navigation);
   }
 
   const discardSheet = blockedAction && (
