@@ -29,21 +29,21 @@ function OutputButton({documents, openDialog, onSuccess, ...buttonProps}) {
 
 /** It closes only after the system's dialog, because iOS cannot present a dialog while a modal is being dismissed. */
 export function PrintSheet({labCase, queries: {lines, amendments, practice, lab}, onClose}) {
-  const strings = useStrings().print;
+  const texts = useStrings().print;
 
   function renderButtons(loadedDocuments) {
     const outputProps = {documents: {labCase, ...loadedDocuments}, onSuccess: onClose};
     return (
       <>
         <OutputButton
-          label={CAN_SHARE_PDF ? strings.print : strings.printOrSave}
+          label={CAN_SHARE_PDF ? texts.print : texts.printOrSave}
           icon="printer-outline"
           openDialog={printHtml}
           {...outputProps}
         />
         {CAN_SHARE_PDF && (
           <OutputButton
-            label={strings.sharePdf}
+            label={texts.sharePdf}
             icon="export-variant"
             variant="tonal"
             openDialog={sharePdf}
@@ -55,8 +55,8 @@ export function PrintSheet({labCase, queries: {lines, amendments, practice, lab}
   }
 
   return (
-    <Sheet title={strings.title} onClose={onClose}>
-      <Text color="onSurfaceVariant">{strings.message}</Text>
+    <Sheet title={texts.title} onClose={onClose}>
+      <Text color="onSurfaceVariant">{texts.message}</Text>
       <QueryState query={combineQueries({lines, amendments, practice, lab})} skeleton={<CardSkeleton height={52} />}>
         {renderButtons}
       </QueryState>

@@ -17,14 +17,14 @@ function describeParty(heading, name, {address, phone, licenseNumber}, strings) 
 }
 
 function describeFacts({sentAt, dueDate, proposedDueDate, completedAt, remakeOf}, {strings, formatters}) {
-  const labels = strings.caseDetail;
+  const texts = strings.caseDetail;
   const describeDate = (label, date) => date && {label, value: formatters.formatLongDate(date)};
   return [
     describeDate(strings.print.sentDate, sentAt),
-    describeDate(labels.dueDate, dueDate),
-    describeDate(labels.proposedDueDate, proposedDueDate),
-    describeDate(labels.shippedDate, completedAt),
-    remakeOf && {label: labels.remake.original(remakeOf.caseNumber), value: formatRemakeReason(remakeOf, strings)},
+    describeDate(texts.dueDate, dueDate),
+    describeDate(texts.proposedDueDate, proposedDueDate),
+    describeDate(texts.shippedDate, completedAt),
+    remakeOf && {label: texts.remake.original(remakeOf.caseNumber), value: formatRemakeReason(remakeOf, strings)},
   ].filter(Boolean);
 }
 

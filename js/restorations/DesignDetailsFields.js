@@ -16,10 +16,10 @@ import {buildOptions} from '../utilities/buildOptions';
 import {describeFields, getDetailFields} from './describeLine';
 
 function DetailField({control, name, field}) {
-  const strings = useStrings().restorations;
-  const fieldProps = {control, name, label: strings.fields[field]};
+  const texts = useStrings().restorations;
+  const fieldProps = {control, name, label: texts.fields[field]};
   if (field in DETAIL_OPTIONS) {
-    const options = buildOptions(DETAIL_OPTIONS[field], strings.options[field]);
+    const options = buildOptions(DETAIL_OPTIONS[field], texts.options[field]);
     return <TileField {...fieldProps} options={options} selection="optional" />;
   }
   const maxLength = SHADE_FIELDS.includes(field) ? MAX_SHADE_LENGTH : MAX_NAME_LENGTH;

@@ -18,7 +18,7 @@ const CLEARED_ZONES = Object.fromEntries(TOOTH_SHADE_FIELDS.map(zone => [zone, '
 
 /** Edits the form's `${prefix}shade`, and the zone shades in `${prefix}details` when restorationType uses them. */
 export function ShadeCard({control, prefix = '', restorationType}) {
-  const {restorations: strings, prescription: prescriptionStrings} = useStrings();
+  const {restorations: texts, prescription: prescriptionTexts} = useStrings();
   const body = useController({control, name: `${prefix}shade`});
   const {field: detailsField} = useController({control, name: `${prefix}details`});
   // detailsField.value does not follow changes to nested fields.
@@ -42,12 +42,12 @@ export function ShadeCard({control, prefix = '', restorationType}) {
     <Card>
       <Row isSpread>
         <Text role="heading" aria-level={2} variant="subtitle">
-          {strings.fields.shade}
+          {texts.fields.shade}
         </Text>
         {canHaveZones(restorationType) && (
           <Button
             variant="text"
-            label={isMapShown ? strings.removeZones : strings.addZones}
+            label={isMapShown ? texts.removeZones : texts.addZones}
             onPress={isMapShown ? requestZoneRemoval : () => setChosenZone(BODY_ZONE)}
             style={styles.action}
           />
@@ -63,15 +63,15 @@ export function ShadeCard({control, prefix = '', restorationType}) {
         key={fieldName}
         control={control}
         name={fieldName}
-        label={strings.fields[zone]}
+        label={texts.fields[zone]}
         guideNames={zone === 'stumpShade' ? STUMP_GUIDE_NAMES : TOOTH_GUIDE_NAMES}
         isOptional={!isBodyZone}
       />
       {isConfirmingRemoval && (
         <ConfirmSheet
-          title={strings.removeZonesTitle}
-          message={strings.removeZonesMessage}
-          confirmLabel={prescriptionStrings.remove}
+          title={texts.removeZonesTitle}
+          message={texts.removeZonesMessage}
+          confirmLabel={prescriptionTexts.remove}
           onConfirm={removeZones}
           onClose={() => setIsConfirmingRemoval(false)}
         />

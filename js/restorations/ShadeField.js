@@ -30,7 +30,7 @@ function TextTile({label, isSelected, onPress}) {
  * "No shade"; with isOptional, a second press clears the shade instead.
  */
 export function ShadeField({control, name, label, guideNames = TOOTH_GUIDE_NAMES, isOptional}) {
-  const strings = useStrings().restorations;
+  const texts = useStrings().restorations;
   const {field, fieldState, formState} = useController({control, name});
   const [chosenGuideName, setChosenGuideName] = useState(null);
   const [hasChosenText, setHasChosenText] = useState(false);
@@ -57,8 +57,8 @@ export function ShadeField({control, name, label, guideNames = TOOTH_GUIDE_NAMES
   return (
     <Column gap={10}>
       <SegmentedControl
-        label={strings.shadeGuide}
-        options={buildOptions(guideNames, strings.shadeGuides)}
+        label={texts.shadeGuide}
+        options={buildOptions(guideNames, texts.shadeGuides)}
         value={guideName}
         onChange={setChosenGuideName}
       />
@@ -67,19 +67,19 @@ export function ShadeField({control, name, label, guideNames = TOOTH_GUIDE_NAMES
         <Row gap={6}>
           {!isOptional && (
             <TextTile
-              label={strings.noShade}
+              label={texts.noShade}
               isSelected={selectedShade === NO_SHADE}
               onPress={() => selectShade(NO_SHADE)}
             />
           )}
-          <TextTile label={strings.otherGuide} isSelected={isFreeText} onPress={selectFreeText} />
+          <TextTile label={texts.otherGuide} isSelected={isFreeText} onPress={selectFreeText} />
         </Row>
       </Column>
       {isFreeText ? (
         <TextField
           control={control}
           name={name}
-          label={strings.otherShade}
+          label={texts.otherShade}
           maxLength={MAX_SHADE_LENGTH}
           autoFocus={hasChosenText}
           autoCorrect={false}

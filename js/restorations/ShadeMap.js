@@ -9,11 +9,11 @@ import {ShadeMapDrawing} from './ShadeMapDrawing';
 import {SHADE_ZONES} from './shadeZones';
 
 function ZoneRow({zone, shade, variant, color}) {
-  const strings = useStrings().restorations;
+  const texts = useStrings().restorations;
   return (
     <Row isSpread isWrapping gap={2} style={styles.zoneRow}>
       <Text variant={variant} color={color}>
-        {strings.zones[zone]}
+        {texts.zones[zone]}
       </Text>
       {shade ? <ShadeChip shade={shade} /> : <Text color="onSurfaceVariant">—</Text>}
     </Row>

@@ -23,12 +23,12 @@ function getPartyName({status, labName, practiceName, assigneeName}, {role, stri
 }
 
 function getMarks({status, declineReason, unacknowledgedAmendmentCount, remakeOf, assigneeName}, {role, strings}) {
-  const labels = strings.cases.marks;
+  const texts = strings.cases.marks;
   const isAmended = status !== 'cancelled' && unacknowledgedAmendmentCount > 0;
   return [
-    status === 'sent' && declineReason && {label: labels.declined, icon: 'cancel', tone: 'danger'},
-    isAmended && {label: labels.amended, icon: 'file-edit-outline', tone: 'warning'},
-    remakeOf && {label: labels.remake, icon: 'repeat', tone: 'neutral'},
+    status === 'sent' && declineReason && {label: texts.declined, icon: 'cancel', tone: 'danger'},
+    isAmended && {label: texts.amended, icon: 'file-edit-outline', tone: 'warning'},
+    remakeOf && {label: texts.remake, icon: 'repeat', tone: 'neutral'},
     role === 'technician' &&
       status === 'sent' &&
       assigneeName && {label: assigneeName, icon: 'account-outline', tone: 'neutral'},

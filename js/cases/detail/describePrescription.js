@@ -15,10 +15,10 @@ export function formatRemakeReason({reason}, strings) {
 
 /** Returns [{label, value}] for what was sent with the prescription. Enclosures always state their disinfection. */
 export function describeEnclosures({enclosures, scanReference, disinfected}, strings) {
-  const labels = strings.caseDetail;
+  const texts = strings.caseDetail;
   return [
-    {label: labels.enclosures, value: enclosures.map(name => strings.restorations.enclosures[name]).join(', ')},
-    {label: labels.disinfected, value: disinfected ? labels.yes : enclosures.length > 0 && labels.notConfirmed},
-    {label: labels.scanReference, value: scanReference},
+    {label: texts.enclosures, value: enclosures.map(name => strings.restorations.enclosures[name]).join(', ')},
+    {label: texts.disinfected, value: disinfected ? texts.yes : enclosures.length > 0 && texts.notConfirmed},
+    {label: texts.scanReference, value: scanReference},
   ].filter(({value}) => value);
 }

@@ -8,14 +8,14 @@ import {getDueDate, getTurnaroundDate} from '../form/estimates';
 import {useFieldValue, useLineFields, usePrescription} from '../form/PrescriptionContext';
 
 function TurnaroundHint({dueDate, turnaroundDate}) {
-  const strings = useStrings().prescription;
+  const texts = useStrings().prescription;
   const dateText = useFormatters().formatDate(turnaroundDate);
   if (dueDate < turnaroundDate) {
-    return <Notice role="status" tone="warning" icon="clock-alert-outline" message={strings.earlyDateHint(dateText)} />;
+    return <Notice role="status" tone="warning" icon="clock-alert-outline" message={texts.earlyDateHint(dateText)} />;
   }
   return (
     <Text variant="caption" color="onSurfaceVariant">
-      {strings.turnaroundHint(dateText)}
+      {texts.turnaroundHint(dateText)}
     </Text>
   );
 }

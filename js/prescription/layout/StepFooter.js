@@ -39,7 +39,7 @@ function useIsSendable() {
  * checkStep() flags what the step still needs, and returns whether it may be left. onNext replaces the next step.
  */
 export function StepFooter({summary = <EstimatedTotal />, checkStep = () => true, onNext}) {
-  const strings = useStrings().prescription;
+  const texts = useStrings().prescription;
   const {steps} = usePrescription();
   const canJumpToReview = useIsSendable() && steps.position.stepName !== 'details';
   const openNext = onNext ?? steps.openNextStep;
@@ -52,12 +52,12 @@ export function StepFooter({summary = <EstimatedTotal />, checkStep = () => true
         {canJumpToReview && (
           <Button
             variant="tonal"
-            label={strings.review}
+            label={texts.review}
             onPress={() => checkStep() && steps.openPosition({stepName: 'review'})}
             style={styles.button}
           />
         )}
-        <Button label={strings.next} onPress={() => checkStep() && openNext()} style={styles.button} />
+        <Button label={texts.next} onPress={() => checkStep() && openNext()} style={styles.button} />
       </Row>
     </Row>
   );

@@ -15,14 +15,14 @@ import {DeleteDraftButton} from './DeleteDraftButton';
 
 export const StepHeader = memo(function StepHeader() {
   const styles = useStyles();
-  const strings = useStrings().prescription;
+  const texts = useStrings().prescription;
   const showToast = useShowToast();
   const {steps, draftWriter, isResumed} = usePrescription();
   const patientName = useFieldValue('patientName');
   const saveAction = useAction(draftWriter.saveDraft, {
     requiresNetwork: false,
     onSuccess: () => {
-      showToast(strings.draftSaved);
+      showToast(texts.draftSaved);
       steps.closeForm();
     },
   });
@@ -30,10 +30,10 @@ export const StepHeader = memo(function StepHeader() {
   return (
     <>
       <StackHeader
-        title={strings.steps[steps.position.stepName]}
-        subtitle={joinDetails(strings.stepOfCount(steps.stepIndex + 1, STEP_NAMES.length), patientName)}>
+        title={texts.steps[steps.position.stepName]}
+        subtitle={joinDetails(texts.stepOfCount(steps.stepIndex + 1, STEP_NAMES.length), patientName)}>
         {isResumed && <DeleteDraftButton patientName={patientName} />}
-        <Button variant="text" label={strings.saveDraft} disabled={!patientName} onPress={() => saveAction.run()} />
+        <Button variant="text" label={texts.saveDraft} disabled={!patientName} onPress={() => saveAction.run()} />
       </StackHeader>
       <Row aria-hidden gap={4} style={styles.progress}>
         {STEP_NAMES.map((stepName, index) => (

@@ -8,7 +8,7 @@ import {SplitLineSheet} from './SplitLineSheet';
 import {useLineEditor} from './useLineEditor';
 
 export function LineActions({line, serviceItem, onLineAdded}) {
-  const strings = useStrings().prescription;
+  const texts = useStrings().prescription;
   const {getLines, setLines, confirmLines, removalSheet} = useLineEditor();
   const [isSplitting, setIsSplitting] = useState(false);
 
@@ -29,18 +29,18 @@ export function LineActions({line, serviceItem, onLineAdded}) {
         {line.groupKind === 'single' && line.teeth.length > 1 && (
           <ListRow
             icon="call-split"
-            title={strings.splitLine}
-            subtitle={strings.splitLineHint}
+            title={texts.splitLine}
+            subtitle={texts.splitLineHint}
             onPress={() => setIsSplitting(true)}
           />
         )}
-        <ListRow icon="plus" title={strings.addLine} subtitle={strings.addLineHint} onPress={addLine} />
+        <ListRow icon="plus" title={texts.addLine} subtitle={texts.addLineHint} onPress={addLine} />
         {serviceItem && <SaveTemplateRow lineId={line.id} serviceItem={serviceItem} />}
         {getLines().length > 1 && (
           <ListRow
             icon="trash-can-outline"
             tone="danger"
-            title={strings.removeLine}
+            title={texts.removeLine}
             hasChevron={false}
             onPress={() => confirmLines(removeLine(getLines(), line.id))}
           />

@@ -21,20 +21,20 @@ function numberRepeatedTitles(titles) {
 /** Names the line at lineIndex, and selects another: with segments for a few lines, and with arrows for more. */
 export function LineTabs({lines, lineIndex, onChange}) {
   const styles = useStyles();
-  const strings = useStrings().prescription;
+  const texts = useStrings().prescription;
   const {notationName, formatGroupTitle, formatTeethInWords} = useToothFormatters();
   const titles = numberRepeatedTitles(lines.map(formatGroupTitle));
   const hasArrows = lines.length > MAX_SEGMENT_COUNT;
   const caption = joinDetails(
     notationName,
-    hasArrows ? strings.groupOfCount(lineIndex + 1, lines.length) : formatTeethInWords(lines[lineIndex].teeth),
+    hasArrows ? texts.groupOfCount(lineIndex + 1, lines.length) : formatTeethInWords(lines[lineIndex].teeth),
   );
 
   if (lines.length > 1 && !hasArrows) {
     const options = titles.map((label, index) => ({value: index, label}));
     return (
       <Column gap={6}>
-        <SegmentedControl label={strings.toothGroup} options={options} value={lineIndex} onChange={onChange} />
+        <SegmentedControl label={texts.toothGroup} options={options} value={lineIndex} onChange={onChange} />
         <Text variant="caption" color="onSurfaceVariant" isCentered numberOfLines={1}>
           {caption}
         </Text>
@@ -46,7 +46,7 @@ export function LineTabs({lines, lineIndex, onChange}) {
       {hasArrows && (
         <IconButton
           icon="chevron-left"
-          label={strings.previousGroup}
+          label={texts.previousGroup}
           disabled={lineIndex === 0}
           onPress={() => onChange(lineIndex - 1)}
         />
@@ -62,7 +62,7 @@ export function LineTabs({lines, lineIndex, onChange}) {
       {hasArrows && (
         <IconButton
           icon="chevron-right"
-          label={strings.nextGroup}
+          label={texts.nextGroup}
           disabled={lineIndex === lines.length - 1}
           onPress={() => onChange(lineIndex + 1)}
         />

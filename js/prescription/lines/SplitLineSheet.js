@@ -8,7 +8,7 @@ import {Sheet} from '../../ui/Sheet';
 
 /** Divides teeth into two groups, or into one group per tooth, and passes the groups to onSplit. */
 export function SplitLineSheet({teeth, onSplit, onClose}) {
-  const strings = useStrings().prescription;
+  const texts = useStrings().prescription;
   const {notationName, formatToothNumbers} = useToothFormatters();
   const {control} = useForm({defaultValues: {selectedTeeth: []}});
   const selectedTeeth = useWatch({control, name: 'selectedTeeth'});
@@ -17,17 +17,17 @@ export function SplitLineSheet({teeth, onSplit, onClose}) {
 
   return (
     <Sheet
-      title={strings.splitLine}
+      title={texts.splitLine}
       onClose={onClose}
       footer={
         <ButtonRow>
           <Button
             variant="tonal"
-            label={strings.splitAll}
+            label={texts.splitAll}
             onPress={() => onSplit(teeth.map(toothNumber => [toothNumber]))}
           />
           <Button
-            label={strings.splitSelected}
+            label={texts.splitSelected}
             disabled={movedTeeth.length === 0 || keptTeeth.length === 0}
             onPress={() => onSplit([keptTeeth, movedTeeth])}
           />
@@ -37,7 +37,7 @@ export function SplitLineSheet({teeth, onSplit, onClose}) {
         control={control}
         name="selectedTeeth"
         selection="multiple"
-        label={strings.splitTeeth(notationName)}
+        label={texts.splitTeeth(notationName)}
         options={teeth.map(toothNumber => ({value: toothNumber, label: formatToothNumbers([toothNumber])}))}
       />
     </Sheet>

@@ -10,23 +10,23 @@ import {LabPicker} from './LabPicker';
 import {PatientPicker} from './PatientPicker';
 
 function PartiesSummary() {
-  const strings = useStrings().cases;
+  const texts = useStrings().cases;
   const patientName = useFieldValue('patientName');
   const labName = useFieldValue('labName');
   return (
     <>
       <Text variant="subtitle" numberOfLines={1}>
-        {patientName || strings.noPatient}
+        {patientName || texts.noPatient}
       </Text>
       <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
-        {labName || strings.noLab}
+        {labName || texts.noLab}
       </Text>
     </>
   );
 }
 
 export const PatientStep = memo(function PatientStep() {
-  const strings = useStrings().prescription;
+  const texts = useStrings().prescription;
   const showToast = useShowToast();
   const {form, references, steps} = usePrescription();
 
@@ -35,7 +35,7 @@ export const PatientStep = memo(function PatientStep() {
       const {patientId, labId, remakeOf} = form.getValues();
       if (remakeOf && patient.id !== patientId) {
         form.setValue('remakeOf', null);
-        showToast(strings.remakeCleared);
+        showToast(texts.remakeCleared);
       }
       form.setValue('patientId', patient.id);
       form.setValue('patientName', patient.fullName);
@@ -46,7 +46,7 @@ export const PatientStep = memo(function PatientStep() {
         form.trigger('labId');
       }
     },
-    [form, steps, strings, showToast],
+    [form, steps, texts, showToast],
   );
 
   function checkStep() {

@@ -10,19 +10,19 @@ import {SummaryRow} from './SummaryRow';
 
 /** Everything in the form's values, as the lab will receive it. With onEdit(stepName), each part has an Edit link. */
 export function PrescriptionSummary({values, references, photos, onEdit, renderLineAction}) {
-  const {prescription: strings, cases: caseStrings, common: commonStrings} = useStrings();
+  const {prescription: texts, cases: caseTexts, common: commonTexts} = useStrings();
   const {formatDate} = useFormatters();
   const {patient, lab, serviceItems} = references;
   const patientText = joinDetails(patient?.fullName ?? values.patientName, patient?.birthYear);
   const lines = values.lines.map(line =>
-    resolveLine({...line, itemName: line.itemName || caseStrings.noItem}, serviceItems),
+    resolveLine({...line, itemName: line.itemName || caseTexts.noItem}, serviceItems),
   );
 
   function buildEditAction(stepName, title) {
     return (
       onEdit && {
-        label: commonStrings.edit,
-        'aria-label': strings.editSection(title),
+        label: commonTexts.edit,
+        'aria-label': texts.editSection(title),
         onPress: () => onEdit(stepName),
       }
     );
@@ -33,40 +33,40 @@ export function PrescriptionSummary({values, references, photos, onEdit, renderL
       <Card gap={6}>
         <SummaryRow
           icon="account-outline"
-          label={strings.patient}
-          value={patientText || caseStrings.noPatient}
-          action={buildEditAction('patient', strings.patient)}
+          label={texts.patient}
+          value={patientText || caseTexts.noPatient}
+          action={buildEditAction('patient', texts.patient)}
         />
         <SummaryRow
           icon="flask-outline"
-          label={strings.lab}
-          value={(lab?.name ?? values.labName) || caseStrings.noLab}
-          action={buildEditAction('patient', strings.lab)}
+          label={texts.lab}
+          value={(lab?.name ?? values.labName) || caseTexts.noLab}
+          action={buildEditAction('patient', texts.lab)}
         />
         <SummaryRow
           icon="calendar-outline"
-          label={strings.dueDate}
+          label={texts.dueDate}
           value={formatDate(getDueDate(values, references))}
-          action={buildEditAction('details', strings.dueDate)}
+          action={buildEditAction('details', texts.dueDate)}
         />
       </Card>
       {lines.length > 0 && (
         <>
-          <SectionHeader title={strings.restorations} action={buildEditAction('lines', strings.restorations)} />
+          <SectionHeader title={texts.restorations} action={buildEditAction('lines', texts.restorations)} />
           <LinesCard
             lines={lines}
             currency={lab?.currency}
-            totalLabel={strings.estimatedTotal}
+            totalLabel={texts.estimatedTotal}
             renderLineAction={renderLineAction}
           />
         </>
       )}
       <SectionHeader
-        title={photos.length > 0 ? strings.photoCount(photos.length) : strings.noPhotos}
-        action={buildEditAction('photos', strings.steps.photos)}
+        title={photos.length > 0 ? texts.photoCount(photos.length) : texts.noPhotos}
+        action={buildEditAction('photos', texts.steps.photos)}
       />
       <PhotoGrid photos={photos} columnCount={4} />
-      <NotesSection values={values} action={buildEditAction('details', strings.notesAndEnclosures)} />
+      <NotesSection values={values} action={buildEditAction('details', texts.notesAndEnclosures)} />
     </>
   );
 }

@@ -12,17 +12,17 @@ import {DraftSummary} from './DraftSummary';
 /** Replaces the form from Send until the server has accepted or refused the case. */
 export function QueuedPrescription({draft}) {
   const navigation = useNavigation();
-  const strings = useStrings().prescription;
+  const texts = useStrings().prescription;
   const {isReadOnly} = useAccount();
   const isOnline = useIsOnline();
   return (
     <Screen
       header={
-        <StackHeader title={strings.title} subtitle={draft.patientName}>
+        <StackHeader title={texts.title} subtitle={draft.patientName}>
           {isOnline && !isReadOnly && <Spinner />}
         </StackHeader>
       }
-      footer={<Button variant="tonal" label={strings.done} onPress={() => navigation.goBack()} />}>
+      footer={<Button variant="tonal" label={texts.done} onPress={() => navigation.goBack()} />}>
       <ScrollContent>
         <DraftSummary draft={draft} />
       </ScrollContent>

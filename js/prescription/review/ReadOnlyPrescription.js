@@ -8,17 +8,17 @@ import {DraftSummary} from './DraftSummary';
 
 /** Replaces the form while the subscription has lapsed. */
 export function ReadOnlyPrescription({draft, isStored}) {
-  const strings = useStrings().prescription;
+  const texts = useStrings().prescription;
   return (
     <Screen
-      header={<StackHeader title={strings.title} subtitle={draft.patientName} />}
-      footer={isStored && <Button icon="send-outline" label={strings.send} disabled />}>
+      header={<StackHeader title={texts.title} subtitle={draft.patientName} />}
+      footer={isStored && <Button icon="send-outline" label={texts.send} disabled />}>
       {isStored ? (
         <ScrollContent>
           <DraftSummary draft={draft} />
         </ScrollContent>
       ) : (
-        <EmptyState icon="lock-outline" tone="neutral" {...strings.readOnly} />
+        <EmptyState icon="lock-outline" tone="neutral" {...texts.readOnly} />
       )}
     </Screen>
   );

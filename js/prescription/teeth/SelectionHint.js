@@ -12,8 +12,8 @@ function getHintName({groupKind, lines, anchorTooth}) {
 
 /** Says what the next press does, or why the last one failed. Both share one row, so that the chart does not move. */
 export function SelectionHint({selection, errorName}) {
-  const strings = useStrings().prescription;
-  const message = errorName ? strings.selectionErrors[errorName] : strings.selectionHints[getHintName(selection)];
+  const texts = useStrings().prescription;
+  const message = errorName ? texts.selectionErrors[errorName] : texts.selectionHints[getHintName(selection)];
   useVoiceOverAnnouncement(message);
   return (
     <Text

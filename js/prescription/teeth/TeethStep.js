@@ -20,7 +20,7 @@ import {ToothGroupList} from './ToothGroupList';
 import {pressTooth} from './toothSelection';
 
 export const TeethStep = memo(function TeethStep() {
-  const strings = useStrings().prescription;
+  const texts = useStrings().prescription;
   const lines = useLineFields(['id', 'groupKind', 'teeth', 'ponticTeeth', 'itemName']);
   const {getLines, confirmLines, removalSheet} = useLineEditor();
   const [groupKind, setGroupKind] = useState(lines.at(-1)?.groupKind ?? 'single');
@@ -62,8 +62,8 @@ export const TeethStep = memo(function TeethStep() {
       toolbar={
         <>
           <SegmentedControl
-            label={strings.groupKind}
-            options={buildOptions(GROUP_KINDS, strings.groupKinds)}
+            label={texts.groupKind}
+            options={buildOptions(GROUP_KINDS, texts.groupKinds)}
             value={groupKind}
             onChange={changeGroupKind}
           />
@@ -84,8 +84,8 @@ export const TeethStep = memo(function TeethStep() {
           <>
             <RowGroup>
               <SwitchRow
-                title={strings.primaryTeeth}
-                subtitle={strings.primaryTeethHint}
+                title={texts.primaryTeeth}
+                subtitle={texts.primaryTeethHint}
                 value={hasPrimaryTeeth}
                 disabled={hasSelectedPrimaryTeeth}
                 onChange={setHasPrimaryTeeth}

@@ -10,7 +10,7 @@ import {MAX_TEMPLATE_COUNT} from './templateQueries';
 import {useTemplates} from './useTemplates';
 
 export function SaveTemplateRow({lineId, serviceItem}) {
-  const strings = useStrings().prescription.templates;
+  const texts = useStrings().prescription.templates;
   const showToast = useShowToast();
   const {form} = usePrescription();
   const templateCount = useTemplates().length;
@@ -18,7 +18,7 @@ export function SaveTemplateRow({lineId, serviceItem}) {
 
   function openNameSheet() {
     if (templateCount >= MAX_TEMPLATE_COUNT) {
-      showToast(strings.limitReached(MAX_TEMPLATE_COUNT));
+      showToast(texts.limitReached(MAX_TEMPLATE_COUNT));
     } else {
       const line = form.getValues('lines').find(({id}) => id === lineId);
       setNewTemplate(buildTemplate(line, serviceItem));
@@ -27,10 +27,10 @@ export function SaveTemplateRow({lineId, serviceItem}) {
 
   return (
     <>
-      <ListRow icon="star-outline" title={strings.create} subtitle={strings.createHint} onPress={openNameSheet} />
+      <ListRow icon="star-outline" title={texts.create} subtitle={texts.createHint} onPress={openNameSheet} />
       {newTemplate && (
         <TemplateNameSheet
-          title={strings.create}
+          title={texts.create}
           template={newTemplate}
           saveTemplate={createTemplate}
           onClose={() => setNewTemplate(null)}

@@ -25,10 +25,10 @@ function ButtonList({children}) {
 }
 
 function TemplateButtons({templates, onApply, onManage}) {
-  const strings = useStrings().prescription.templates;
+  const texts = useStrings().prescription.templates;
   return (
     <>
-      <SectionHeader title={strings.title} action={{label: strings.manage, onPress: onManage}} />
+      <SectionHeader title={texts.title} action={{label: texts.manage, onPress: onManage}} />
       <ButtonList>
         {templates.map(template => (
           <Button
@@ -37,7 +37,7 @@ function TemplateButtons({templates, onApply, onManage}) {
             icon="star-outline"
             isCompact
             label={template.name}
-            aria-label={strings.apply(template.name)}
+            aria-label={texts.apply(template.name)}
             disabled={!template.serviceItem}
             onPress={() => onApply(template)}
           />

@@ -12,22 +12,16 @@ import {deleteTemplate, renameTemplate} from './templateActions';
 import {TemplateNameSheet} from './TemplateNameSheet';
 
 function TemplateRow({template, onRename, onDelete}) {
-  const strings = useStrings().prescription.templates;
+  const texts = useStrings().prescription.templates;
   const {name, serviceItem} = template;
   return (
     <ListRow
       title={name}
-      subtitle={serviceItem?.name ?? strings.itemUnavailable}
+      subtitle={serviceItem?.name ?? texts.itemUnavailable}
       trailing={
         <Row gap={0}>
-          <IconButton icon="pencil-outline" size={22} color="primary" label={strings.rename(name)} onPress={onRename} />
-          <IconButton
-            icon="trash-can-outline"
-            size={22}
-            color="error"
-            label={strings.delete(name)}
-            onPress={onDelete}
-          />
+          <IconButton icon="pencil-outline" size={22} color="primary" label={texts.rename(name)} onPress={onRename} />
+          <IconButton icon="trash-can-outline" size={22} color="error" label={texts.delete(name)} onPress={onDelete} />
         </Row>
       }
     />

@@ -4,14 +4,14 @@ import {useIdempotentAction} from '../../../ui/useIdempotentAction';
 import {transitionCase} from '../../caseActions';
 import {useCopyCase} from './useCopyCase';
 
-function CancellationSheet({labCase, labels, performCancellation, onClose}) {
+function CancellationSheet({labCase, texts, performCancellation, onClose}) {
   const strings = useStrings();
   const cancelAction = useIdempotentAction(performCancellation, {onSuccess: onClose});
   return (
     <ConfirmSheet
-      title={labels.title(labCase.caseNumber)}
-      message={labels.message(labCase.labName, labCase.patientName)}
-      confirmLabel={labels.confirm}
+      title={texts.title(labCase.caseNumber)}
+      message={texts.message(labCase.labName, labCase.patientName)}
+      confirmLabel={texts.confirm}
       cancelLabel={strings.caseDetail.cancel.keep}
       isBusy={cancelAction.isPending}
       onConfirm={() => cancelAction.run({caseId: labCase.id, toStatus: 'cancelled'})}
@@ -21,12 +21,12 @@ function CancellationSheet({labCase, labels, performCancellation, onClose}) {
 }
 
 export function CancelSheet({labCase, onClose}) {
-  const labels = useStrings().caseDetail.cancel;
-  return <CancellationSheet labCase={labCase} labels={labels} performCancellation={transitionCase} onClose={onClose} />;
+  const texts = useStrings().caseDetail.cancel;
+  return <CancellationSheet labCase={labCase} texts={texts} performCancellation={transitionCase} onClose={onClose} />;
 }
 
 export function ChangeLabSheet({labCase, queries, onClose}) {
-  const labels = useStrings().caseDetail.changeLab;
+  const texts = useStrings().caseDetail.changeLab;
   const copyCase = useCopyCase(labCase, queries);
 
   // Cancelling first keeps the work from being open at two labs. If the copy fails, the cancelled case still offers it.
@@ -36,6 +36,6 @@ export function ChangeLabSheet({labCase, queries, onClose}) {
   }
 
   return (
-    <CancellationSheet labCase={labCase} labels={labels} performCancellation={cancelAndCopyCase} onClose={onClose} />
+    <CancellationSheet labCase={labCase} texts={texts} performCancellation={cancelAndCopyCase} onClose={onClose} />
   );
 }

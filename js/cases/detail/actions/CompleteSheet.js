@@ -7,7 +7,7 @@ import {transitionCase} from '../../caseActions';
 import {CaseActionSheet} from './CaseActionSheet';
 
 export function CompleteSheet({labCase, unsentValues, onDismiss, onClose}) {
-  const {complete: labels, shippingNote: noteLabel} = useStrings().caseDetail;
+  const {complete: texts, shippingNote: noteLabel} = useStrings().caseDetail;
   const form = useSchemaForm(completionSchema, unsentValues ?? {shippingNote: ''});
   const completeAction = useIdempotentAction(transitionCase, {onSuccess: onClose});
   const submitForm = form.createSubmitHandler(values =>
@@ -16,11 +16,11 @@ export function CompleteSheet({labCase, unsentValues, onDismiss, onClose}) {
   return (
     <CaseActionSheet
       form={form}
-      title={labels.title(labCase.caseNumber)}
-      message={labels.message(labCase.dentistName)}
-      submitButton={{label: labels.confirm, icon: 'check', isBusy: completeAction.isPending, onPress: submitForm}}
+      title={texts.title(labCase.caseNumber)}
+      message={texts.message(labCase.dentistName)}
+      submitButton={{label: texts.confirm, icon: 'check', isBusy: completeAction.isPending, onPress: submitForm}}
       onDismiss={onDismiss}>
-      <TextField control={form.control} name="shippingNote" label={noteLabel} hint={labels.hint} multiline />
+      <TextField control={form.control} name="shippingNote" label={noteLabel} hint={texts.hint} multiline />
     </CaseActionSheet>
   );
 }

@@ -10,16 +10,16 @@ import {CaseActionSheet} from './CaseActionSheet';
 const declineSchema = z.object({reason: reasonSchema});
 
 export function DeclineSheet({labCase, unsentValues, onDismiss, onClose}) {
-  const {decline: labels, reason: reasonLabel} = useStrings().caseDetail;
+  const {decline: texts, reason: reasonLabel} = useStrings().caseDetail;
   const form = useSchemaForm(declineSchema, unsentValues ?? {reason: ''});
   const declineAction = useAction(declineCase, {onSuccess: onClose});
   const submitForm = form.createSubmitHandler(({reason}) => declineAction.run({caseId: labCase.id, reason}));
   return (
     <CaseActionSheet
       form={form}
-      title={labels.title(labCase.caseNumber)}
-      message={labels.message(labCase.dentistName)}
-      submitButton={{label: labels.confirm, variant: 'danger', isBusy: declineAction.isPending, onPress: submitForm}}
+      title={texts.title(labCase.caseNumber)}
+      message={texts.message(labCase.dentistName)}
+      submitButton={{label: texts.confirm, variant: 'danger', isBusy: declineAction.isPending, onPress: submitForm}}
       onDismiss={onDismiss}>
       <TextField control={form.control} name="reason" label={reasonLabel} multiline />
     </CaseActionSheet>

@@ -10,7 +10,7 @@ import {useGetLabToday} from '../../useGetLabToday';
 import {CaseActionSheet} from './CaseActionSheet';
 
 export function DelaySheet({labCase, unsentValues, onDismiss, onClose}) {
-  const {delay: labels, reason: reasonLabel} = useStrings().caseDetail;
+  const {delay: texts, reason: reasonLabel} = useStrings().caseDetail;
   const {formatDate} = useFormatters();
   const today = useGetLabToday()(labCase);
   const dueDate = getEffectiveDueDate(labCase);
@@ -23,11 +23,11 @@ export function DelaySheet({labCase, unsentValues, onDismiss, onClose}) {
   return (
     <CaseActionSheet
       form={form}
-      title={labels.title(labCase.caseNumber)}
-      message={labels.message(formatDate(dueDate), labCase.dentistName)}
-      submitButton={{label: labels.confirm, isBusy: delayAction.isPending, onPress: submitForm}}
+      title={texts.title(labCase.caseNumber)}
+      message={texts.message(formatDate(dueDate), labCase.dentistName)}
+      submitButton={{label: texts.confirm, isBusy: delayAction.isPending, onPress: submitForm}}
       onDismiss={onDismiss}>
-      <DateField control={form.control} name="proposedDueDate" label={labels.date} minimumDate={today} />
+      <DateField control={form.control} name="proposedDueDate" label={texts.date} minimumDate={today} />
       <TextField control={form.control} name="reason" label={reasonLabel} multiline />
     </CaseActionSheet>
   );

@@ -12,7 +12,7 @@ const remakeSchema = z.object({remakeReason: z.enum(REMAKE_REASONS, 'required')}
 
 export function RemakeSheet({labCase, queries, unsentValues, onDismiss, onClose}) {
   const strings = useStrings();
-  const labels = strings.caseDetail.remake;
+  const texts = strings.caseDetail.remake;
   const copyCase = useCopyCase(labCase, queries);
   const form = useSchemaForm(remakeSchema, unsentValues ?? {remakeReason: null});
   const remakeAction = useAction((services, {remakeReason}) => copyCase(remakeReason), {
@@ -23,9 +23,9 @@ export function RemakeSheet({labCase, queries, unsentValues, onDismiss, onClose}
   return (
     <CaseActionSheet
       form={form}
-      title={labels.title(labCase.caseNumber)}
-      message={labels.message}
-      submitButton={{label: labels.confirm, isBusy: remakeAction.isPending, onPress: submitForm}}
+      title={texts.title(labCase.caseNumber)}
+      message={texts.message}
+      submitButton={{label: texts.confirm, isBusy: remakeAction.isPending, onPress: submitForm}}
       onDismiss={onDismiss}>
       <TileField
         control={form.control}

@@ -8,7 +8,7 @@ import {useCopyCase} from './useCopyCase';
 
 /** Returns the Button props of the member's actions. An action without its own onPress opens the sheet of its name. */
 export function useActionButtons(labCase, queries, openSheet) {
-  const strings = useStrings().caseDetail;
+  const texts = useStrings().caseDetail;
   const {role, isReadOnly} = useAccount();
   const copyCase = useCopyCase(labCase, queries);
   const acceptAction = useIdempotentAction(transitionCase);
@@ -17,19 +17,19 @@ export function useActionButtons(labCase, queries, openSheet) {
 
   const buttonsByName = {
     accept: {
-      label: strings.accept,
+      label: texts.accept,
       icon: 'check',
       isBusy: acceptAction.isPending,
       onPress: () => acceptAction.run({caseId: labCase.id, toStatus: 'accepted'}),
     },
-    decline: {label: strings.decline.action, variant: 'tonal'},
-    delay: {label: strings.delay.action, variant: 'tonal'},
-    complete: {label: strings.complete.action, icon: 'check', disabled: labCase.unacknowledgedAmendmentCount > 0},
-    cancel: {label: strings.cancel.action, variant: 'dangerTonal'},
-    changeLab: {label: strings.changeLab.action, disabled: !canCopy},
-    remake: {label: strings.remake.action, icon: 'repeat', variant: 'tonal', disabled: !canCopy},
+    decline: {label: texts.decline.action, variant: 'tonal'},
+    delay: {label: texts.delay.action, variant: 'tonal'},
+    complete: {label: texts.complete.action, icon: 'check', disabled: labCase.unacknowledgedAmendmentCount > 0},
+    cancel: {label: texts.cancel.action, variant: 'dangerTonal'},
+    changeLab: {label: texts.changeLab.action, disabled: !canCopy},
+    remake: {label: texts.remake.action, icon: 'repeat', variant: 'tonal', disabled: !canCopy},
     copy: {
-      label: strings.copyToDraft,
+      label: texts.copyToDraft,
       icon: 'content-copy',
       variant: 'tonal',
       disabled: !canCopy,

@@ -20,7 +20,7 @@ import {amendCase} from '../caseDetailActions';
 
 export function AmendLineForm({labCase, line}) {
   const strings = useStrings();
-  const labels = strings.caseDetail.amendment;
+  const texts = strings.caseDetail.amendment;
   const {formatTeeth} = useToothFormatters();
   const {isReadOnly} = useAccount();
   const {shade, materialDetail, details, restorationType} = line;
@@ -36,13 +36,13 @@ export function AmendLineForm({labCase, line}) {
     <Screen
       header={
         <StackHeader
-          title={labels.title}
+          title={texts.title}
           subtitle={joinDetails(formatTeeth(line.teeth), line.itemName, labCase.patientName)}
         />
       }
       footer={
         <Button
-          label={labels.confirm}
+          label={texts.confirm}
           isBusy={amendAction.isPending}
           disabled={isReadOnly || isClosed}
           onPress={submitForm}
@@ -52,7 +52,7 @@ export function AmendLineForm({labCase, line}) {
         {isClosed ? (
           <Notice tone="warning" icon="lock-outline" message={strings.errors['case-closed']} />
         ) : (
-          <Notice icon="information-outline" message={labels.message(labCase.labName)} />
+          <Notice icon="information-outline" message={texts.message(labCase.labName)} />
         )}
         <ShadeCard control={form.control} restorationType={restorationType} />
         <Card>

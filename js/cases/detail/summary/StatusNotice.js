@@ -4,9 +4,9 @@ import {STATUS_ICONS} from '../../statusAppearance';
 
 /** The text that the lab attached to the case's current status, if any. */
 export function StatusNotice({labCase: {status, labName, declineReason, delayReason, shippingNote}}) {
-  const strings = useStrings().caseDetail;
+  const texts = useStrings().caseDetail;
   if (status === 'sent' && declineReason) {
-    return <Notice tone="danger" icon="cancel" title={strings.decline.notice(labName)} message={declineReason} />;
+    return <Notice tone="danger" icon="cancel" title={texts.decline.notice(labName)} message={declineReason} />;
   }
   if (status === 'delayed') {
     return <Notice tone="warning" icon={STATUS_ICONS.delayed} message={delayReason} />;
