@@ -7,8 +7,9 @@ import {createScenario, createSentCase} from '../../../test/support/fixtures';
 import {signIn} from '../../account/authentication';
 import {replayEntry} from '../replay/replayEntry';
 import {createServices, launchDevice, startSession, waitForUploadError, waitUntilEmpty} from './support/device';
-import {buildDraft, createPickedPhoto, readMedia} from './support/documents';
+import {buildDraft} from './support/documents';
 import {blockUploads} from './support/faults';
+import {createPickedPhoto, readMedia} from './support/media';
 
 let scenario, device, patient;
 

@@ -4,8 +4,9 @@ import {createScenario} from '../../../test/support/fixtures';
 import {suspendFirestore} from '../../services/firestoreNetwork';
 import {expireConfirmedEntries} from '../state/confirmedEntries';
 import {launchDevice, reconnectAndDrain, startSession, waitForReplay, waitUntilEmpty} from './support/device';
-import {buildDraft, createPickedPhoto, readMedia, readPracticeCases, readUploadStates} from './support/documents';
+import {buildDraft, readPracticeCases, readUploadStates} from './support/documents';
 import {blockUploads} from './support/faults';
+import {createPickedPhoto, readMedia} from './support/media';
 
 let scenario, device, draft;
 

@@ -2,8 +2,9 @@ import {DAY_MS} from '../../../functions/domain/dates';
 import {updateDocument} from '../../../test/support/adminDocuments';
 import {createScenario, createSentCase} from '../../../test/support/fixtures';
 import {launchDevice, reconnectAndDrain, waitForReplay, waitUntilEmpty} from './support/device';
-import {createPickedPhoto, readMedia, readMessages} from './support/documents';
+import {readMessages} from './support/documents';
 import {failWrite} from './support/faults';
+import {createPickedPhoto, readMedia} from './support/media';
 
 let scenario, device, caseId;
 

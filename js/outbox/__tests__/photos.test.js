@@ -11,8 +11,9 @@ import {
   waitUntilEmpty,
   waitForState,
 } from './support/device';
-import {buildDraft, createPickedPhoto, readMedia, readUploadStates, readUri} from './support/documents';
+import {buildDraft, readUploadStates} from './support/documents';
 import {blockNextSend, blockUploads} from './support/faults';
+import {createPickedPhoto, readMedia, readUri} from './support/media';
 
 let scenario, device, draft, photo;
 

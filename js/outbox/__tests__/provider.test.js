@@ -1,25 +1,20 @@
 import {randomUUID} from 'node:crypto';
-import {render, screen, waitFor} from '@testing-library/react-native';
-import {AppState} from 'react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {setIsConnected} from '../../../test/nativeModules/netInfo';
 import {lapseSubscription, renewSubscription} from '../../../test/support/accounts';
 import {readDocument} from '../../../test/support/adminDocuments';
+import {changeAppState} from '../../../test/support/appState';
 import {createScenario, createSentCase, getDateInDays} from '../../../test/support/fixtures';
 import {pressButton} from '../../../test/support/interactions';
 import {createUnconnectedMediaStore} from '../../services/adapters/unconnectedMediaStore';
 import {AppError} from '../../services/AppError';
-import {ConnectivityProvider} from '../../services/ConnectivityProvider';
-import {QueryProvider} from '../../services/queries/QueryProvider';
-import {ServicesProvider} from '../../services/ServicesProvider';
-import {LocalizationProvider} from '../../strings/LocalizationProvider';
-import {ThemeProvider} from '../../theme/ThemeProvider';
-import {ToastHost} from '../../ui/toast/ToastHost';
-import {ToastProvider} from '../../ui/toast/ToastProvider';
-import {OutboxProvider, useOutbox, useOutboxContext} from '../OutboxProvider';
+import {getOutboxStorageKey} from '../state/outboxStore';
 import {useMergedCase, useMergedCases, useMergedPatients} from '../useMergedDocuments';
 import {useQueuedMessages, useUnsentCount, useUpload} from '../useQueuedWork';
-import {buildUser, createSignedInServices, waitUntilEmpty} from './support/device';
-import {buildDraft, createPickedPhoto} from './support/documents';
+import {createSignedInServices, waitUntilEmpty} from './support/device';
+import {buildDraft} from './support/documents';
+import {renderProbe, waitForValue} from './support/hookProbe';
+import {createPickedPhoto} from './support/media';
 
 const NO_ROWS = [];
 let scenario, services, draft;
@@ -30,49 +25,10 @@ beforeEach(async () => {
   draft = buildDraft(scenario);
 });
 
-function HookProbe({useHook, input, probe}) {
-  Object.assign(probe, useOutbox(), {store: useOutboxContext().store, value: useHook(input)});
-  probe.values.push(probe.value);
-  return null;
-}
-
-function ProbeApp({isPaused = false, ...probeProps}) {
-  return (
-    <ThemeProvider>
-      <LocalizationProvider>
-        <ToastProvider>
-          <ServicesProvider services={services}>
-            <ConnectivityProvider>
-              <QueryProvider scopeId="test">
-                <OutboxProvider user={probeProps.probe.user} isPaused={isPaused}>
-                  <HookProbe {...probeProps} />
-                </OutboxProvider>
-              </QueryProvider>
-            </ConnectivityProvider>
-          </ServicesProvider>
-          <ToastHost />
-        </ToastProvider>
-      </LocalizationProvider>
-    </ThemeProvider>
-  );
-}
-
-/** The probe has the outbox's operations, the hook's current value, and all of its values so far. */
-function renderProbe(useHook, props) {
-  const probe = {user: buildUser(scenario.dentist), values: []};
-  probe.rerender = nextProps => screen.rerender(<ProbeApp useHook={useHook} probe={probe} {...nextProps} />);
-  render(<ProbeApp useHook={useHook} probe={probe} {...props} />);
-  return probe;
-}
-
 async function renderLoadedProbe(useHook, props) {
-  const probe = renderProbe(useHook, props);
+  const probe = renderProbe({services, account: scenario.dentist}, useHook, props);
   await waitFor(() => expect(probe.store).toBeDefined());
   return probe;
-}
-
-function waitForValue(probe, expected) {
-  return waitFor(() => expect({value: probe.value}).toMatchObject({value: expected}));
 }
 
 describe('useMergedCases', () => {
@@ -227,7 +183,7 @@ describe('useUpload', () => {
     const probe = await renderUpload();
     await waitForValue(probe, {state: 'failed'});
 
-    AppState.addEventListener.mock.calls.forEach(([, handleChange]) => handleChange('active'));
+    await changeAppState('active');
 
     await waitForValue(probe, null);
   });
@@ -265,8 +221,8 @@ it('tells the dentist when edits become a new draft', async () => {
 });
 
 it('archives an unreadable queue when the user continues without it', async () => {
-  await services.storage.setItem(`outbox:${scenario.dentist.userId}`, '{"version":2}');
-  const probe = renderProbe(useUnsentCount);
+  await services.storage.setItem(getOutboxStorageKey(scenario.dentist.userId), '{"version":2}');
+  const probe = renderProbe({services, account: scenario.dentist}, useUnsentCount);
 
   await pressButton('Continue without it');
   await pressButton('Continue');

@@ -1,7 +1,8 @@
 import {createScenario} from '../../../test/support/fixtures';
 import {launchDevice, reconnectAndDrain} from './support/device';
-import {buildDraft, createPickedPhoto, readPracticeCases} from './support/documents';
+import {buildDraft, readPracticeCases} from './support/documents';
 import {blockNextSend, createBarrier} from './support/faults';
+import {createPickedPhoto} from './support/media';
 
 // Without timeouts, only the reconnection can end the wait for a hanging request.
 jest.mock('../../services/settleRequest', () => ({settleRequest: request => request}));

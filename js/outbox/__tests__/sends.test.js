@@ -3,8 +3,9 @@ import {readCollection, readDocument, updateDocument} from '../../../test/suppor
 import {createScenario, getDateInDays} from '../../../test/support/fixtures';
 import {failNextRequest} from '../../../test/support/requestFailures';
 import {launchDevice, reconnectAndDrain, waitUntilEmpty} from './support/device';
-import {buildDraft, createPickedPhoto, readMedia, readPracticeCases, readUploadStates} from './support/documents';
+import {buildDraft, readPracticeCases, readUploadStates} from './support/documents';
 import {blockNextSend, createBarrier, interceptWrite} from './support/faults';
+import {createPickedPhoto, readMedia} from './support/media';
 
 const PRICE = 12000;
 let scenario, device, draft;

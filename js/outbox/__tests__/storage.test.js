@@ -3,9 +3,11 @@ import {setIsDiskFull} from '../../../test/nativeModules/fileSystem';
 import {readDocument} from '../../../test/support/adminDocuments';
 import {createScenario} from '../../../test/support/fixtures';
 import {deleteOutbox} from '../deleteOutbox';
+import {getOutboxStorageKey} from '../state/outboxStore';
 import {launchDevice, reconnectAndDrain} from './support/device';
-import {buildDraft, createPickedPhoto, readMessages, readPracticeCases, readUploadStates} from './support/documents';
+import {buildDraft, readMessages, readPracticeCases, readUploadStates} from './support/documents';
 import {failWrite} from './support/faults';
+import {createPickedPhoto} from './support/media';
 import storedQueueVersion1 from './support/storedQueueVersion1.json';
 
 let scenario, device, draft, storage, storageKey;
@@ -15,7 +17,7 @@ beforeEach(async () => {
   device = await launchDevice(scenario.dentist, {isOnline: false});
   draft = buildDraft(scenario, {notes: 'Stored'});
   storage = device.services.storage;
-  storageKey = `outbox:${scenario.dentist.userId}`;
+  storageKey = getOutboxStorageKey(scenario.dentist.userId);
 });
 
 describe('with full storage', () => {

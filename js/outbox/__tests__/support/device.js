@@ -129,7 +129,6 @@ export function reconnectAndDrain(device) {
   return waitUntilEmpty(device);
 }
 
-export async function waitForUploadError(device, storagePath) {
-  await waitForState(device, ({uploadErrors}) => uploadErrors[storagePath]);
-  return device.store.getState().uploadErrors[storagePath];
+export function waitForUploadError(device, storagePath) {
+  return waitForState(device, ({uploadErrors}) => uploadErrors[storagePath]);
 }

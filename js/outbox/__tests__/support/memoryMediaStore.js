@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import {getCaseIdFromPath} from '../../../../functions/domain/photoPaths';
 import {readDocument} from '../../../../test/support/adminDocuments';
 import {AppError} from '../../../services/AppError';
-import {readUri} from './documents';
+import {readUri} from './media';
 
 /** A MediaStore whose contents can be listed. Set isFailing to make every request fail. */
 export function createMemoryMediaStore() {

@@ -1,7 +1,8 @@
 import {failNextRequest} from '../../../../test/support/requestFailures';
 import {waitForState} from './device';
-import {buildDraft, createPickedPhoto} from './documents';
+import {buildDraft} from './documents';
 import {failWrite} from './faults';
+import {createPickedPhoto} from './media';
 
 // A step takes ({scenario, device, model}, {choice, label}). choice selects among candidates, and label is unique in
 // the schedule. A step records in model only what the outbox has accepted.
