@@ -4,7 +4,8 @@ import {buildOptionalTextSchema, dateSchema, reasonSchema} from './fields.js';
 import {CHAT_OPEN_DAYS_AFTER_CLOSE, MAX_SHIPPING_NOTE_LENGTH} from './limits.js';
 import {getSide} from './roles.js';
 
-export const OPEN_STATUSES = ['sent', 'accepted', 'delayed'];
+export const PRODUCTION_STATUSES = ['accepted', 'delayed'];
+export const OPEN_STATUSES = ['sent', ...PRODUCTION_STATUSES];
 export const CLOSED_STATUSES = ['completed', 'cancelled'];
 export const LAB_VISIBLE_STATUSES = [...OPEN_STATUSES, ...CLOSED_STATUSES];
 export const STATUSES = ['draft', ...LAB_VISIBLE_STATUSES];

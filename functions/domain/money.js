@@ -19,7 +19,7 @@ export function getMinorUnitDigits(currency) {
   return currencyCodes.code(currency).digits;
 }
 
-export function convertToMajorUnits(minorUnits, currency) {
+function convertToMajorUnits(minorUnits, currency) {
   return minorUnits / 10 ** getMinorUnitDigits(currency);
 }
 

@@ -11,9 +11,9 @@ import {UnavailableScreen} from '../ui/screen/UnavailableScreen';
 import {SectionHeader} from '../ui/SectionHeader';
 import {joinDetails} from '../utilities/joinDetails';
 import {AmountRow} from './AmountRow';
-import {ExportScreen} from './ExportScreen';
 import {PracticeSubtotals} from './PracticeSubtotals';
 import {RevenueCard} from './RevenueCard';
+import {RevenueFrame} from './RevenueFrame';
 import {getCompletedPricesQuery, getMonthStatsQuery} from './revenueQueries';
 
 const CasePriceRow = memo(function CasePriceRow({casePrice}) {
@@ -58,7 +58,7 @@ export function RevenueMonthScreen({route}) {
     </>
   );
   return (
-    <ExportScreen title={formatMonth(month)} subtitle={practice?.name} exportScope={{month, practice}} hasCases>
+    <RevenueFrame title={formatMonth(month)} subtitle={practice?.name} exportScope={{month, practice}} hasCases>
       <GroupedList
         data={pricesQuery.data ?? []}
         renderRow={renderCasePriceRow}
@@ -66,6 +66,6 @@ export function RevenueMonthScreen({route}) {
         pagedQuery={pricesQuery}
         ListEmptyComponent={pricesQuery.data ? null : <QueryState query={pricesQuery} />}
       />
-    </ExportScreen>
+    </RevenueFrame>
   );
 }

@@ -9,11 +9,11 @@ import {QueryState} from '../ui/QueryState';
 import {openTab} from '../ui/screen/openTab';
 import {SectionHeader} from '../ui/SectionHeader';
 import {AmountRow} from './AmountRow';
-import {ExportScreen} from './ExportScreen';
 import {RevenueChart} from './RevenueChart';
-import {getMonthlyStatsQuery} from './revenueQueries';
+import {RevenueFrame} from './RevenueFrame';
+import {getStatsHistoryQuery} from './revenueQueries';
 
-const MonthRow = memo(({stats: {month, completedCount, revenue = 0}}) => {
+const MonthRow = memo(function MonthRow({stats: {month, completedCount, revenue = 0}}) {
   const navigation = useNavigation();
   const strings = useStrings();
   const {formatMonth} = useFormatters();
@@ -32,7 +32,7 @@ const renderMonthRow = stats => <MonthRow stats={stats} />;
 export function RevenueScreen({navigation}) {
   const strings = useStrings();
   const {orgId} = useAccount();
-  const statsQuery = usePagedQuery(getMonthlyStatsQuery(orgId));
+  const statsQuery = usePagedQuery(getStatsHistoryQuery(orgId));
   // A month with only cancellations has statistics too.
   const revenueMonths = statsQuery.data?.filter(stats => stats.completedCount > 0) ?? [];
   const hasCases = revenueMonths.length > 0;
@@ -45,7 +45,7 @@ export function RevenueScreen({navigation}) {
   );
 
   return (
-    <ExportScreen title={strings.revenue.title} exportScope={{}} hasCases={hasCases}>
+    <RevenueFrame title={strings.revenue.title} exportScope={{}} hasCases={hasCases}>
       <QueryState query={statsQuery}>
         {() =>
           hasCases ? (
@@ -55,6 +55,6 @@ export function RevenueScreen({navigation}) {
           )
         }
       </QueryState>
-    </ExportScreen>
+    </RevenueFrame>
   );
 }

@@ -1,7 +1,7 @@
 const MONTH_PAGE_SIZE = 24;
 const CASE_PAGE_SIZE = 30;
 
-export function getMonthlyStatsQuery(labId) {
+export function getStatsHistoryQuery(labId) {
   return {collectionPath: `organizations/${labId}/monthlyStats`, orderBy: [['month', 'desc']], limit: MONTH_PAGE_SIZE};
 }
 

@@ -1,6 +1,6 @@
 import {mkdirSync, rmSync, statSync} from 'node:fs';
 import path from 'node:path';
-import {PHONE_PLATFORMS, runCommand} from './project.mjs';
+import {PHONE_PLATFORMS, runCommand} from './support.mjs';
 
 const HERMESC_DIRECTORIES = {darwin: 'osx-bin', linux: 'linux64-bin', win32: 'win64-bin'};
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORIES[process.platform]}/hermesc`;

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {readdirSync} from 'node:fs';
 import path from 'node:path';
-import {PHONE_PLATFORMS, readJson} from './project.mjs';
+import {PHONE_PLATFORMS, readJson} from './support.mjs';
 
 const OUTPUT_DIRECTORIES = [...PHONE_PLATFORMS.map(platform => `build/${platform}`), 'dist'];
 // Metro names a source /js/App.js, and webpack names it webpack://cuspline/./js/App.js.

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {cpSync} from 'node:fs';
 import path from 'node:path';
-import {createTemporaryDirectory, runCommand} from './project.mjs';
+import {createTemporaryDirectory, runCommand} from './support.mjs';
 
 const IGNORED_DIRECTORIES = ['node_modules', '__tests__'];
 // The Firebase CLI deploys the exports that have an __endpoint property.

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {existsSync, readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
-import {createTemporaryDirectory, PHONE_PLATFORMS, readJson, runCommand} from './project.mjs';
+import {createTemporaryDirectory, PHONE_PLATFORMS, readJson, runCommand} from './support.mjs';
 
 const CODEGEN_SCRIPT = 'node_modules/react-native/scripts/generate-codegen-artifacts.js';
 

@@ -1,3 +1,4 @@
+import {PRODUCTION_STATUSES} from '../../../functions/domain/caseStatus';
 import {NO_SHADE} from '../../../functions/domain/designDetails';
 import {joinDetails} from '../../utilities/joinDetails';
 
@@ -18,7 +19,7 @@ function getPartyName({status, labName, practiceName, assigneeName}, {role, stri
   if (role === 'dentist') {
     return labName || strings.cases.noLab;
   }
-  const isInProduction = status === 'accepted' || status === 'delayed';
+  const isInProduction = PRODUCTION_STATUSES.includes(status);
   return role === 'technician' && isInProduction && assigneeName ? assigneeName : practiceName;
 }
 

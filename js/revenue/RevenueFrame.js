@@ -6,7 +6,7 @@ import {StackHeader} from '../ui/screen/StackHeader';
 import {useRevenueExport} from './useRevenueExport';
 
 /** The frame of both revenue screens: a header that exports exportScope, and the export's progress. */
-export function ExportScreen({title, subtitle, exportScope, hasCases, children}) {
+export function RevenueFrame({title, subtitle, exportScope, hasCases, children}) {
   const strings = useStrings();
   const {formatNumber} = useFormatters();
   const {run, isPending, progress} = useRevenueExport();
