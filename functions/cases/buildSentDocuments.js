@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {DETAIL_FIELDS_BY_TYPE, pickDetails} from '../domain/designDetails.js';
 import {getLineQuantity, getTotalPrice, priceLine} from '../domain/pricing.js';
-import {getSearchPrefixes} from '../domain/search.js';
+import {getCaseSearchPrefixes} from '../domain/search.js';
 import {findServiceItem} from '../domain/serviceItem.js';
 import {getLinesTeeth} from '../domain/teeth.js';
 
@@ -73,7 +73,12 @@ function buildCase(submission, lines) {
     disinfected: prescription.disinfected,
     remakeOf: buildRemakeOf(submission),
     remakes: [],
-    searchPrefixes: getSearchPrefixes(`${patient.fullName} ${caseNumber} ${practice.name} ${lab.name}`),
+    searchPrefixes: getCaseSearchPrefixes({
+      patientName: patient.fullName,
+      caseNumber,
+      practiceName: practice.name,
+      labName: lab.name,
+    }),
     assigneeId: null,
     assigneeName: null,
     proposedDueDate: null,

@@ -30,6 +30,19 @@ export function getSearchPrefixes(text) {
   return [...new Set(getIndexedWords(text).flatMap(getWordPrefixes))];
 }
 
+/** Marks a prefix that only side searches by. An organization's own name would match every one of its cases. */
+export function getSidePrefix(side, prefix) {
+  return `${side}:${prefix}`;
+}
+
+export function getCaseSearchPrefixes({patientName, caseNumber, practiceName, labName}) {
+  return [
+    ...getSearchPrefixes(`${patientName} ${caseNumber}`),
+    ...getSearchPrefixes(labName).map(prefix => getSidePrefix('practice', prefix)),
+    ...getSearchPrefixes(practiceName).map(prefix => getSidePrefix('lab', prefix)),
+  ];
+}
+
 /** Returns the array-contains value for query, which is its longest word, or null when query has no word. */
 export function getQueryPrefix(query) {
   const [longestWord] = splitWords(query).sort((first, second) => second.length - first.length);

@@ -1,4 +1,5 @@
 import {CLOSED_STATUSES} from '../../functions/domain/caseStatus';
+import {getSidePrefix} from '../../functions/domain/search';
 import {getCasesQuery} from '../cases/caseQueries';
 
 // With the account and the notifications, these limits keep Home within 60 reads beyond its open cases.
@@ -29,7 +30,7 @@ export function getUnreadClosedCasesQuery(account) {
 export function getClosedCaseSearchQuery(account, prefix) {
   return getCasesQuery(account, {
     statuses: CLOSED_STATUSES,
-    filters: [['searchPrefixes', 'array-contains', prefix]],
+    filters: [['searchPrefixes', 'array-contains-any', [prefix, getSidePrefix(account.side, prefix)]]],
     orderBy: NEWEST_FIRST,
     limit: SEARCH_PAGE_SIZE,
   });

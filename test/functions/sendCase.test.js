@@ -41,7 +41,7 @@ describe('sendCase', () => {
         {id: 'crown', groupKind: 'single', itemName: 'Zirconia crown', shade: 'A2', quantity: 1},
         {id: 'bridge', groupKind: 'bridge', ponticTeeth: [15], quantity: 3},
       ],
-      searchPrefixes: expect.arrayContaining(['santos', '1001', 'harbour', 'northlight']),
+      searchPrefixes: expect.arrayContaining(['santos', '1001', 'lab:harbour', 'practice:northlight']),
     });
   });
 

@@ -10,14 +10,17 @@ const SEARCH_LABEL = /or case number$/;
 
 let accounts;
 
-// The old case lies beyond the first page of both Home and a search for "alexandra".
+// The old cases lie beyond the first page of both Home and a search for "alexandra".
 beforeAll(async () => {
   const scenario = await createScenario();
   const employee = await createEmployee(scenario.labOwner);
   const closedFields = {status: 'completed', ...getAssigneeFields(employee)};
+  const elmStreetScenario = {...scenario, dentist: {...scenario.dentist, organizationName: 'Elm Street Dental'}};
   accounts = {dentist: scenario.dentist, technician: scenario.labOwner, employee};
   await Promise.all([
     createCase(scenario, {patientName: 'Liam Novak', ...getAssigneeFields(employee)}),
+    createCase(scenario, {...closedFields, patientName: 'Tess Harbour', updatedAt: new Date('2020-01-01')}),
+    createCase(elmStreetScenario, {...closedFields, patientName: 'Omar Haddad', updatedAt: new Date('2020-01-01')}),
     createCases(scenario, 55, {...closedFields, patientName: 'Alexandra Reid', caseNumber: 2000}),
     createCase(scenario, {
       ...closedFields,
@@ -44,6 +47,22 @@ it.each([
 
   expect(await screen.findByText('Alexandra Muñoz')).toBeOnTheScreen();
   expect(screen.queryByText('Liam Novak')).toBeNull();
+});
+
+it('finds an old case whose patient shares a name with the searching practice', async () => {
+  await openHome(accounts.dentist);
+
+  await enterText(SEARCH_LABEL, 'harbour');
+
+  expect(await screen.findByText('Tess Harbour')).toBeOnTheScreen();
+});
+
+it('finds an old case by the other party’s name alone', async () => {
+  await openHome(accounts.technician);
+
+  await enterText(SEARCH_LABEL, 'elm');
+
+  expect(await screen.findByText('Omar Haddad')).toBeOnTheScreen();
 });
 
 it('offers to search older cases while an unread page may match', async () => {
