@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {Modal, Pressable, StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {SafeAreaProvider, useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import {RADII, SCREEN_MARGIN} from '../theme/metrics';
 import {useIsWideLayout} from '../theme/useIsWideLayout';
 import {IconButton} from './IconButton';
 import {Row} from './Layout';
+import {SheetContent} from './SheetContent';
 import {Text} from './Text';
 import {ToastHost} from './toast/ToastHost';
 
@@ -30,6 +31,7 @@ function SheetPanel({title, onClose, footer, children}) {
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      onAccessibilityEscape={onClose}
       keyboardVerticalOffset={-insets.bottom}
       style={[styles.backdrop, isWideLayout && styles.centered, {paddingTop: insets.top + SCREEN_MARGIN}]}>
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
@@ -40,9 +42,7 @@ function SheetPanel({title, onClose, footer, children}) {
           </Text>
           <IconButton icon="close" label={strings.common.close} color="onSurfaceVariant" onPress={onClose} />
         </Row>
-        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled" bounces={false}>
-          {children}
-        </ScrollView>
+        <SheetContent>{children}</SheetContent>
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
     </KeyboardAvoidingView>
@@ -83,6 +83,5 @@ const useStyles = createUseStyles(({colors}) => ({
   dialog: {marginBottom: SCREEN_MARGIN, padding: 8, borderRadius: RADII.sheet},
   header: {paddingLeft: SCREEN_MARGIN, paddingRight: 6, paddingTop: 12},
   title: {flex: 1},
-  content: {gap: 12, padding: SCREEN_MARGIN, paddingTop: 8},
   footer: {gap: 10, padding: SCREEN_MARGIN, paddingTop: 4},
 }));
