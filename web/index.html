@@ -28,6 +28,9 @@
       #root {
         display: flex;
       }
+      input {
+        text-overflow: ellipsis;
+      }
     </style>
   </head>
   <body>

@@ -1,18 +1,16 @@
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useStrings} from '../strings/LocalizationProvider';
+import {useIsShortWindow} from '../theme/useIsShortWindow';
 import {useIsWideLayout} from '../theme/useIsWideLayout';
 import {BrandMark} from '../ui/BrandMark';
 import {Column, Row} from '../ui/Layout';
 import {Text} from '../ui/Text';
 import {HeroScreen} from './HeroScreen';
 
-// In a shorter window the mark moves beside the name, so that every action is in view.
-const MIN_STACKED_LOGO_WINDOW_HEIGHT = 660;
-
 function BrandHero() {
   const strings = useStrings();
   const isWideLayout = useIsWideLayout();
-  const Logo = useWindowDimensions().height < MIN_STACKED_LOGO_WINDOW_HEIGHT ? Row : Column;
+  const Logo = useIsShortWindow() ? Row : Column;
   return (
     <Column gap={8}>
       <Logo gap={10}>
@@ -37,8 +35,9 @@ function BrandHero() {
 
 /** A HeroScreen under the app's name, for a visitor who is not in a practice or lab. */
 export function BrandScreen({title, children}) {
+  const isShortWindow = useIsShortWindow();
   return (
-    <HeroScreen hero={<BrandHero />}>
+    <HeroScreen hero={<BrandHero />} hasLongText={isShortWindow}>
       <Text role="heading" aria-level={1} variant="title">
         {title}
       </Text>

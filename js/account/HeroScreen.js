@@ -64,7 +64,7 @@ const useStyles = createUseStyles(({colors}) => ({
     overflow: 'hidden',
   },
   artwork: {position: 'absolute', left: 0, right: 0, bottom: 0, height: '100%', maxHeight: 410},
-  offsetArtwork: {right: -56, opacity: 0.6},
+  offsetArtwork: {right: -72, opacity: 0.6},
   wideHero: {flex: 1, paddingHorizontal: 40, paddingBottom: 48},
   panel: {borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet, backgroundColor: colors.surface},
   widePanel: {width: '42%', minWidth: 400, justifyContent: 'center', borderRadius: RADII.sheet},

@@ -2,8 +2,8 @@ import {formatCode} from '../../functions/domain/codes';
 import {useAccount} from '../account/AccountProvider';
 import {useStrings} from '../strings/LocalizationProvider';
 import {createUseStyles} from '../theme/createUseStyles';
-import {Button} from '../ui/Button';
 import {Card} from '../ui/Card';
+import {CollapsibleButton} from '../ui/CollapsibleButton';
 import {Column, Row} from '../ui/Layout';
 import {Text} from '../ui/Text';
 import {useShareText} from '../ui/useShareText';
@@ -25,10 +25,10 @@ export function ConnectCodeCard() {
             {code}
           </Text>
         </Column>
-        <Button
+        <CollapsibleButton
           label={strings.common.share}
           icon="export-variant"
-          variant="tonal"
+          variant="inverse"
           isCompact
           onPress={() => shareText(strings.catalogue.connectInvitation(organization.name, code))}
         />

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useIsOnline} from '../services/ConnectivityProvider';
 import {useStrings} from '../strings/LocalizationProvider';
+import {useIsShortWindow} from '../theme/useIsShortWindow';
 import {EmptyState} from '../ui/EmptyState';
 import {Notice} from '../ui/Notice';
 import {contentStyles} from '../ui/screen/contentStyles';
@@ -22,8 +23,13 @@ function EarlierMessagesState({error, retry}) {
 /** Stands in for the messages that are not loaded, or invites the first message. */
 export function ThreadHeader({thread, isWritable}) {
   const strings = useStrings();
+  const isShortWindow = useIsShortWindow();
   if (isWritable && !thread.data.some(row => row.message)) {
-    return <EmptyState icon="message-text-outline" {...strings.chat.empty} />;
+    return (
+      <View style={!isShortWindow && styles.invitation}>
+        <EmptyState icon="message-text-outline" {...strings.chat.empty} />
+      </View>
+    );
   }
   return (
     <View style={[contentStyles.column, styles.header]}>
@@ -32,5 +38,8 @@ export function ThreadHeader({thread, isWritable}) {
   );
 }
 
-// The spinner's height is always reserved, so that the rows stay still when the last page arrives.
-const styles = StyleSheet.create({header: {minHeight: 28, paddingBottom: 8}});
+const styles = StyleSheet.create({
+  invitation: {paddingTop: 120},
+  // The spinner's height is always reserved, so that the rows stay still when the last page arrives.
+  header: {minHeight: 28, paddingBottom: 8},
+});

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useStrings} from '../strings/LocalizationProvider';
-import {Button} from '../ui/Button';
+import {CollapsibleButton} from '../ui/CollapsibleButton';
 import {ConfirmSheet} from '../ui/ConfirmSheet';
 import {closeFocusedScreen} from '../ui/screen/closeFocusedScreen';
 import {useAction} from '../ui/useAction';
@@ -24,7 +24,7 @@ export function RemoveEmployeeButton({employee, disabled}) {
 
   return (
     <>
-      <Button
+      <CollapsibleButton
         label={strings.employees.remove}
         icon="account-remove-outline"
         variant="dangerText"

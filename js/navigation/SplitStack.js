@@ -10,10 +10,10 @@ import {Layer} from '../../src/components/Layer';
 import {useStrings} from '../strings/LocalizationProvider';
 import {createUseStyles} from '../theme/createUseStyles';
 import {useIsWideLayout} from '../theme/useIsWideLayout';
-import {EmptyState} from '../ui/EmptyState';
 import {DetailParamsContext} from '../ui/screen/DetailParamsContext';
 import {openTab} from '../ui/screen/openTab';
 import {ScreenBannerContext} from '../ui/screen/Screen';
+import {DetailPlaceholder} from './DetailPlaceholder';
 import {ScreenBanners} from './ScreenBanners';
 import {SideMenu} from './SideMenu';
 import {createSplitStackRouter} from './splitStackRouter';
@@ -58,7 +58,7 @@ function SplitStackNavigator({routes, ...builderOptions}) {
   const placeholderDescriptor = {
     ...tabsDescriptor,
     options: {...tabsDescriptor.options, ...TRANSPARENT_CARD_OPTIONS},
-    render: () => placeholder && <EmptyState icon={tabRoute.icon} tone="neutral" {...placeholder} />,
+    render: () => placeholder && <DetailPlaceholder icon={tabRoute.icon} {...placeholder} />,
   };
 
   function openMenuRoute({name, parentTab}) {

@@ -18,7 +18,7 @@ export function isLinePriced(line, currency) {
 export function LineRow({line, currency, action}) {
   const strings = useStrings();
   const {formatPrice} = useFormatters();
-  const {formatTeeth, formatToothNumbers, formatTeethInWords} = useToothFormatters();
+  const {formatTeeth, formatToothNumbers, formatTeethInWords, formatGroupTitle} = useToothFormatters();
   const {teeth, quantity} = line;
   const isPriced = isLinePriced(line, currency);
   const summaryParts = [
@@ -49,7 +49,7 @@ export function LineRow({line, currency, action}) {
             {Boolean(line.shade) && <ShadeChip shade={line.shade} />}
           </Row>
           <Text variant="caption" color="onSurfaceVariant">
-            {formatTeethInWords(teeth)}
+            {line.groupKind === 'arch' ? formatGroupTitle(line) : formatTeethInWords(teeth)}
           </Text>
         </Column>
       </Row>

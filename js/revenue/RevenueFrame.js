@@ -1,5 +1,5 @@
 import {useFormatters, useStrings} from '../strings/LocalizationProvider';
-import {Button} from '../ui/Button';
+import {CollapsibleButton} from '../ui/CollapsibleButton';
 import {Notice} from '../ui/Notice';
 import {Screen} from '../ui/screen/Screen';
 import {StackHeader} from '../ui/screen/StackHeader';
@@ -15,7 +15,7 @@ export function RevenueFrame({title, subtitle, exportScope, hasCases, children})
       header={
         <StackHeader title={title} subtitle={subtitle}>
           {hasCases && (
-            <Button
+            <CollapsibleButton
               label={strings.revenue.exportCsv}
               icon="export-variant"
               variant="text"

@@ -1,6 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {useAccount} from '../account/AccountProvider';
 import {useStrings} from '../strings/LocalizationProvider';
+import {useIsShortWindow} from '../theme/useIsShortWindow';
 import {useIsWideLayout} from '../theme/useIsWideLayout';
 import {BrandMark} from '../ui/BrandMark';
 import {Icon} from '../ui/Icon';
@@ -12,15 +13,16 @@ import {Text} from '../ui/Text';
 export function PaywallHero({onBack}) {
   const strings = useStrings();
   const isWideLayout = useIsWideLayout();
+  const isShortWindow = useIsShortWindow();
   const {organization, side, subscriptionState} = useAccount();
   return (
     <Column gap={16} style={styles.hero}>
       {onBack ? (
         <BackButton color="inverseOnSurface" onPress={onBack} style={styles.backButton} />
       ) : (
-        <BrandMark size={44} />
+        !isShortWindow && <BrandMark size={44} />
       )}
-      <Column gap={12}>
+      <Column gap={12} style={styles.message}>
         <Column gap={2}>
           <Text variant="captionStrong" color="inverseOnSurfaceVariant" numberOfLines={1}>
             {organization.name}
@@ -50,7 +52,8 @@ export function PaywallHero({onBack}) {
 }
 
 const styles = StyleSheet.create({
-  hero: {flexGrow: 1, justifyContent: 'space-between', paddingTop: 4},
+  hero: {flexGrow: 1, paddingTop: 4},
+  message: {marginTop: 'auto'},
   backButton: {marginLeft: -16},
   benefit: {flexShrink: 1},
 });

@@ -48,7 +48,7 @@ export const darkColors = {
   onSurface: '#E8F1F2',
   onSurfaceVariant: '#A0B4B9',
   outline: '#71878C',
-  outlineVariant: '#283C40',
+  outlineVariant: '#2E454A',
   fieldOutline: '#465C61',
   error: '#FFB0A8',
   onError: '#4A0E09',

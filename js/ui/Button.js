@@ -9,6 +9,7 @@ import {Touchable} from './Touchable';
 const CONTENT_COLORS = {
   primary: 'onPrimary',
   tonal: 'onPrimaryContainer',
+  inverse: 'inverseSurface',
   accent: 'onAccent',
   danger: 'onError',
   dangerTonal: 'danger',
@@ -29,10 +30,12 @@ export function Button({label, variant = 'primary', icon, badgeCount, isCompact,
       disabled={disabled || isBusy}
       style={[styles.button, !isText && filledStyles, style]}
       {...props}>
-      {isBusy ? <Spinner color={color} /> : icon && <Icon name={icon} size={20} color={color} />}
-      <Text variant={isCompact || isText ? 'bodyStrong' : 'subtitle'} color={color} isCentered style={styles.label}>
-        {label}
-      </Text>
+      {isBusy ? <Spinner color={color} /> : icon && <Icon name={icon} size={label ? 20 : 24} color={color} />}
+      {label && (
+        <Text variant={isCompact || isText ? 'bodyStrong' : 'subtitle'} color={color} isCentered style={styles.label}>
+          {label}
+        </Text>
+      )}
       <Badge count={badgeCount} />
     </Touchable>
   );
@@ -49,11 +52,12 @@ const useStyles = createUseStyles(({colors, tones}) => ({
     borderRadius: RADII.full,
   },
   label: {flexShrink: 1},
-  filled: {minHeight: 52, paddingHorizontal: 20, paddingVertical: 6},
+  filled: {minHeight: 52, paddingHorizontal: 14, paddingVertical: 6},
   compact: {minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 16},
   primary: {backgroundColor: colors.primary},
   tonal: {backgroundColor: colors.primaryContainer},
-  accent: {minHeight: 56, backgroundColor: colors.accent, boxShadow: SHADOWS.floating},
+  inverse: {backgroundColor: colors.inversePrimary},
+  accent: {minHeight: 56, paddingHorizontal: 20, backgroundColor: colors.accent, boxShadow: SHADOWS.floating},
   danger: {backgroundColor: colors.error},
   dangerTonal: {backgroundColor: tones.danger.fill},
   disabled: {backgroundColor: colors.surfaceVariant},

@@ -6,7 +6,8 @@ export function Row({gap = 8, isSpread, isFlexible, isWrapping, style, ...viewPr
     <View
       style={[
         styles.row,
-        {gap},
+        // On the web, an inline gap would override a rowGap or columnGap in style.
+        {rowGap: gap, columnGap: gap},
         isSpread && styles.spread,
         isFlexible && styles.flexible,
         isWrapping && styles.wrapping,

@@ -32,8 +32,15 @@ export function SegmentedControl({label, options, value, onChange}) {
 }
 
 const useStyles = createUseStyles(({colors}) => ({
-  track: {flexDirection: 'row', borderRadius: RADII.sheet, backgroundColor: colors.surfaceVariant},
-  segment: {flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, padding: 4, borderRadius: RADII.sheet},
-  thumb: {flexGrow: 1, justifyContent: 'center', paddingHorizontal: 8, borderRadius: RADII.sheet},
+  // With large text, the segments wrap instead of breaking a word.
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: 4,
+    borderRadius: RADII.sheet,
+    backgroundColor: colors.surfaceVariant,
+  },
+  segment: {flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, paddingVertical: 4, borderRadius: RADII.sheet},
+  thumb: {flexGrow: 1, justifyContent: 'center', paddingHorizontal: 6, borderRadius: RADII.sheet},
   selectedThumb: {backgroundColor: colors.surfaceRaised, boxShadow: SHADOWS.card},
 }));

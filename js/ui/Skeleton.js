@@ -56,6 +56,18 @@ export function ListSkeleton({rowCount = 5}) {
   );
 }
 
+/** One card-sized block for each of heights. */
+export function CardsSkeleton({heights}) {
+  const styles = useStyles();
+  return (
+    <Skeleton style={[contentStyles.column, styles.list]}>
+      {heights.map((height, index) => (
+        <SkeletonBlock key={index} height={height} />
+      ))}
+    </Skeleton>
+  );
+}
+
 const useStyles = createUseStyles(({colors}) => ({
   block: {borderRadius: RADII.field, backgroundColor: colors.surfaceVariant},
   list: {flexShrink: 1, gap: 10, paddingVertical: 4, overflow: 'hidden'},

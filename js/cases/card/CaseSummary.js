@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
   // On a narrow screen or with large text, the status or date wraps instead of leaving these less than flexBasis.
   heading: {flexGrow: 1, flexShrink: 1, flexBasis: 88, minWidth: 0, marginRight: 8},
   reference: {flexGrow: 1, flexShrink: 1, flexBasis: 132, minWidth: 0, marginRight: 8},
-  title: {flexShrink: 1},
+  title: {flexShrink: 1, minWidth: 0},
   work: {fontSize: 14},
   marks: {marginTop: 6},
 });

@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 import {useStrings} from '../../strings/LocalizationProvider';
 import {UnavailableScreen} from '../../ui/screen/UnavailableScreen';
+import {CardsSkeleton} from '../../ui/Skeleton';
 import {useCase} from '../useCase';
 import {CaseDetail} from './CaseDetail';
 
@@ -17,7 +18,13 @@ export function CaseDetailScreen({navigation, route}) {
   }, [isDraft, navigation, caseId]);
 
   if (!caseQuery.data) {
-    return <UnavailableScreen title={strings.caseDetail.pageTitle} query={caseQuery} />;
+    return (
+      <UnavailableScreen
+        title={strings.caseDetail.pageTitle}
+        query={caseQuery}
+        skeleton={<CardsSkeleton heights={[130, 160, 76, 140]} />}
+      />
+    );
   }
   return !isDraft && <CaseDetail labCase={caseQuery.data} />;
 }

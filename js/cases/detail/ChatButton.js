@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useAccount} from '../../account/AccountProvider';
 import {useStrings} from '../../strings/LocalizationProvider';
-import {Button} from '../../ui/Button';
+import {CollapsibleButton} from '../../ui/CollapsibleButton';
 import {getUnreadCount} from '../getUnreadCount';
 
 /** It stays enabled after a lapse, because the thread remains readable. */
@@ -11,10 +11,11 @@ export function ChatButton({labCase, icon}) {
   const unreadCount = getUnreadCount(labCase, useAccount().side);
   const label = strings.caseDetail.chat;
   return (
-    <Button
+    <CollapsibleButton
       label={label}
       aria-label={unreadCount > 0 ? `${label}, ${strings.cases.unreadMessageCount(unreadCount)}` : label}
       icon={icon}
+      collapsedIcon="message-outline"
       variant="tonal"
       isCompact
       badgeCount={unreadCount}

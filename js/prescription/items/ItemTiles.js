@@ -1,17 +1,16 @@
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useFormatters, useStrings} from '../../strings/LocalizationProvider';
+import {useIsCompactLayout} from '../../theme/useIsCompactLayout';
 import {Icon} from '../../ui/Icon';
 import {Row} from '../../ui/Layout';
 import {Text} from '../../ui/Text';
 import {Tile} from '../../ui/Tile';
 import {joinDetails} from '../../utilities/joinDetails';
 
-const SINGLE_COLUMN_FONT_SCALE = 1.4;
-
 function ItemTile({serviceItem, currency, isSelected, onPress}) {
   const strings = useStrings().catalogue;
   const {formatPrice} = useFormatters();
-  const isFullWidth = useWindowDimensions().fontScale >= SINGLE_COLUMN_FONT_SCALE;
+  const isFullWidth = useIsCompactLayout();
   const {name, material, unitPrice, pricingUnit, turnaroundDays} = serviceItem;
   return (
     <Tile isSelected={isSelected} onPress={onPress} style={[styles.tile, isFullWidth && styles.fullWidthTile]}>

@@ -38,15 +38,15 @@ function useIsSendable() {
  * The footer of a step before Review: summary, Next, and a jump to Review once the prescription can be sent.
  * checkStep() flags what the step still needs, and returns whether it may be left. onNext replaces the next step.
  */
-export function StepFooter({summary = <EstimatedTotal />, checkStep = () => true, onNext}) {
+export function StepFooter({summary, checkStep = () => true, onNext}) {
   const texts = useStrings().prescription;
   const {steps} = usePrescription();
   const canJumpToReview = useIsSendable() && steps.position.stepName !== 'details';
   const openNext = onNext ?? steps.openNextStep;
   return (
     <Row isSpread isWrapping>
-      <Column aria-live="polite" style={styles.summary}>
-        {summary}
+      <Column aria-live="polite" style={[styles.summary, summary && styles.truncatedSummary]}>
+        {summary ?? <EstimatedTotal />}
       </Column>
       <Row style={[styles.buttons, canJumpToReview && styles.twoButtons]}>
         {canJumpToReview && (
@@ -54,19 +54,22 @@ export function StepFooter({summary = <EstimatedTotal />, checkStep = () => true
             variant="tonal"
             label={texts.review}
             onPress={() => checkStep() && steps.openPosition({stepName: 'review'})}
-            style={styles.button}
+            style={styles.reviewButton}
           />
         )}
-        <Button label={texts.next} onPress={() => checkStep() && openNext()} style={styles.button} />
+        <Button label={texts.next} onPress={() => checkStep() && openNext()} style={styles.nextButton} />
       </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: {flexGrow: 1, flexBasis: 100},
+  summary: {flexGrow: 1},
+  // The total has no flexBasis, so the buttons wrap below a long amount instead of breaking it.
+  truncatedSummary: {flexBasis: 100},
   // Unless they fit in minWidth, Yoga measures growing buttons at maxWidth, and wraps them below the summary.
-  buttons: {flexGrow: 1, minWidth: '36%', maxWidth: 240},
+  buttons: {flexGrow: 3, minWidth: '36%', maxWidth: 240},
   twoButtons: {minWidth: '60%', maxWidth: 360},
-  button: {flexGrow: 1, flexShrink: 1, paddingHorizontal: 14},
+  reviewButton: {flexGrow: 1, flexShrink: 1},
+  nextButton: {flexGrow: 3, flexShrink: 1},
 });

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {useStrings} from '../../strings/LocalizationProvider';
 import {createUseStyles} from '../../theme/createUseStyles';
 import {RADII} from '../../theme/metrics';
-import {Button} from '../../ui/Button';
+import {CollapsibleButton} from '../../ui/CollapsibleButton';
 import {Row} from '../../ui/Layout';
 import {StackHeader} from '../../ui/screen/StackHeader';
 import {useShowToast} from '../../ui/toast/ToastProvider';
@@ -33,7 +33,13 @@ export const StepHeader = memo(function StepHeader() {
         title={texts.steps[steps.position.stepName]}
         subtitle={joinDetails(texts.stepOfCount(steps.stepIndex + 1, STEP_NAMES.length), patientName)}>
         {isResumed && <DeleteDraftButton patientName={patientName} />}
-        <Button variant="text" label={texts.saveDraft} disabled={!patientName} onPress={() => saveAction.run()} />
+        <CollapsibleButton
+          collapsedIcon="content-save-outline"
+          variant="text"
+          label={texts.saveDraft}
+          disabled={!patientName}
+          onPress={() => saveAction.run()}
+        />
       </StackHeader>
       <Row aria-hidden gap={4} style={styles.progress}>
         {STEP_NAMES.map((stepName, index) => (

@@ -56,6 +56,7 @@ const useStyles = createUseStyles(({colors}) => ({
     borderRadius: RADII.full,
     backgroundColor: colors.surface,
     color: colors.onSurface,
+    outlineColor: colors.primary,
     fontFamily: TYPOGRAPHY.body.fontFamily,
     fontSize: TYPOGRAPHY.body.fontSize,
   },
