@@ -18,7 +18,10 @@ export function PatientActions({patient, hasCases}) {
   const closeSheet = () => setSheetName(null);
   const deleteAction = useAction(() => outbox.deletePatient(patient), {
     requiresNetwork: false,
-    onSuccess: () => navigation.goBack(),
+    onSuccess: () => {
+      closeSheet();
+      navigation.goBack();
+    },
   });
 
   return (
