@@ -46,9 +46,11 @@ export function createDraftOperations({store}) {
   }
 
   return {
-    saveDraft(input) {
+    /** Resolves to the updatedAt of this save. */
+    async saveDraft(input) {
       const draft = normalizeDraft(input);
-      return updateUnlessSent(draft.id, queue => enqueueDraftSave(queue, draft));
+      await updateUnlessSent(draft.id, queue => enqueueDraftSave(queue, draft));
+      return draft.updatedAt;
     },
 
     sendCase(input, estimatedTotalPrice) {

@@ -163,6 +163,15 @@ describe('a stored draft', () => {
     expect(await screen.findByText('Written on the web')).toBeOnTheScreen();
   });
 
+  it('shows another device’s later shade after saving its own edits', async () => {
+    await startCrownPrescription(scenario);
+    const {id, draftLines} = await waitForOnlyCase(scenario.dentist, CROWN_DRAFT);
+
+    await updateDocument(`cases/${id}`, {draftLines: [{...draftLines[0], shade: 'B1'}], updatedAt: new Date()});
+
+    expect(await screen.findByRole('radio', {name: 'B1', checked: true})).toBeOnTheScreen();
+  });
+
   it('is deleted after a confirmation, together with an unsaved edit', async () => {
     await resumeCrownDraft();
     await pressButton('Edit: Due date');

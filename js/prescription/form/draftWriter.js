@@ -7,17 +7,20 @@ export function createDraftWriter(form, outbox, initialDraft) {
   const serializeForm = () => JSON.stringify(buildDraftFields(form.getValues()));
   let latestDraft = initialDraft;
   let savedText = serializeForm();
-  let hasSaved = false;
+  let savedUpdatedAt = 0;
+  let pendingSaveCount = 0;
   let isDeleted = false;
 
   async function saveDraft() {
-    hasSaved = true;
+    pendingSaveCount += 1;
     savedText = serializeForm();
     try {
-      await outbox.saveDraft({...latestDraft, ...buildDraftFields(form.getValues())});
+      savedUpdatedAt = await outbox.saveDraft({...latestDraft, ...buildDraftFields(form.getValues())});
     } catch (error) {
       savedText = null;
       throw error;
+    } finally {
+      pendingSaveCount -= 1;
     }
   }
 
@@ -31,10 +34,11 @@ export function createDraftWriter(form, outbox, initialDraft) {
       }
     },
 
-    /** An unedited form follows the stored draft, since it may have opened on a cached copy that is out of date. */
+    /** A form without unsaved edits follows a later save from another device, which it would otherwise overwrite. */
     receiveDraft(draft) {
-      const isEdited = hasSaved || serializeForm() !== savedText;
-      if (!isEdited && draft.updatedAt !== latestDraft.updatedAt) {
+      const hasUnsavedEdits = pendingSaveCount > 0 || serializeForm() !== savedText;
+      const isLaterSave = draft.updatedAt !== latestDraft.updatedAt && draft.updatedAt > savedUpdatedAt;
+      if (isLaterSave && !hasUnsavedEdits) {
         form.reset(buildFormValues(draft), {keepErrors: true, keepIsSubmitted: true, keepSubmitCount: true});
         savedText = serializeForm();
       }
