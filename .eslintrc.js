@@ -103,7 +103,7 @@ module.exports = {
         ],
       },
     },
-    {files: ['*.web.js', 'test/web/**'], env: {browser: true}},
+    {files: ['*.web.js', 'test/web/**', 'dev/screenshots/**'], env: {browser: true}},
     {
       files: ['*.mjs', '*.config.js', 'functions/**', 'dev/functions/**', 'web/**', ...TEST_FILES],
       env: {node: true},

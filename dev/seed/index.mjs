@@ -2,6 +2,7 @@ import {parseArgs} from 'node:util';
 import {getReference, readDocument} from '../../functions/common/documents.js';
 import {DEV_PROJECT, LOGINS} from '../devProject.mjs';
 import {buildDemoBusiness} from './demo/buildDemoBusiness.mjs';
+import {EXTREME_BUSINESS} from './demo/extremes.mjs';
 import {clearProject, connectAdminApp, runWithoutTriggers} from './emulatorAdmin.mjs';
 import {writeBusiness} from './writeBusiness.mjs';
 
@@ -17,7 +18,9 @@ if (!isSkipped) {
   console.log(`Seeding ${DEV_PROJECT.projectId} with ${business.casePlans.length} cases…`);
   await runWithoutTriggers(DEV_PROJECT, async () => {
     await clearProject(DEV_PROJECT);
-    await writeBusiness(business, {projectId: DEV_PROJECT.projectId, password: LOGINS.password});
+    const writeOptions = {projectId: DEV_PROJECT.projectId, password: LOGINS.password};
+    await writeBusiness(business, writeOptions);
+    await writeBusiness(EXTREME_BUSINESS, writeOptions);
     await getReference(COMPLETION_MARKER_PATH).set({completedAt: new Date()});
   });
 }

@@ -135,6 +135,10 @@ function buildEmployee(userId, displayName) {
 export const INES = buildEmployee('ines', 'Ines Duarte');
 export const THEO = buildEmployee('theo', 'Theo Baptiste');
 const SAM = buildEmployee('sam', 'Sam Reyes');
+const REMOVED_EMPLOYEE = {
+  ...buildEmployee('removed', 'Dana Whitlock'),
+  organization: {id: null, createdAt: KENJI.organization.createdAt},
+};
 
 export const MEMBERS = [
   ADA,
@@ -150,4 +154,5 @@ export const MEMBERS = [
   INES,
   THEO,
   SAM,
+  REMOVED_EMPLOYEE,
 ];
