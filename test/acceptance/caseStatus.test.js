@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {createCaseWithStatus, readCase} from '../functions/support/cases';
 import {findTimelineEntry, openCaseDetail} from '../support/caseDetail';
+import {createCaseWithStatus, readCase} from '../support/caseLifecycle';
 import {pickDate} from '../support/datePicker';
 import {createScenario, createSentCase} from '../support/fixtures';
 import {enterText, pressButton} from '../support/interactions';

@@ -1,10 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {screen} from '@testing-library/react-native';
 import {normalizeDraft} from '../../js/outbox/drafts';
-import {assignCase} from '../functions/support/cases';
 import {createEmployee, lapseSubscription, renewSubscription} from '../support/accounts';
 import {writeDocument} from '../support/adminDocuments';
 import {findTimelineEntry, openCaseDetail, waitForCaseToLoad} from '../support/caseDetail';
+import {assignCase} from '../support/caseLifecycle';
 import {createScenario, createSentCase, getDateInDays} from '../support/fixtures';
 import {pressButton} from '../support/interactions';
 import {launchReadOnlyApp} from '../support/phoneApp';

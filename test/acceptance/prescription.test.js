@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {setIsConnected} from '../nativeModules/netInfo';
 import {openCaseDetail, waitForCaseToLoad} from '../support/caseDetail';
+import {readPracticeCases} from '../support/cases';
 import {createScenario, createServiceItem} from '../support/fixtures';
 import {enterText, pressButton, pressControl} from '../support/interactions';
 import {launchApp, terminateApp} from '../support/phoneApp';
@@ -8,7 +9,6 @@ import {takePhoto} from '../support/photos';
 import {
   findStep,
   pressTiles,
-  readPracticeCases,
   reviewAndSend,
   selectTeeth,
   startCrownPrescription,

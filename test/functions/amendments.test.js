@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {readDocument} from '../support/adminDocuments';
+import {readCase, readNotifications} from '../support/caseLifecycle';
 import {callAs} from '../support/clients';
 import {createScenario, createSentCase, transitionCase} from '../support/fixtures';
-import {readCase, readNotifications} from './support/cases';
 import {buildInputRefusal, buildRefusal} from './support/refusals';
 
 const DETAILS = {margin: 'chamfer', stumpShade: 'ND2'};

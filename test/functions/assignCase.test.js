@@ -1,6 +1,6 @@
 import {createEmployee, createLabOwner} from '../support/accounts';
+import {assignCase, readCase, readNotifications} from '../support/caseLifecycle';
 import {createScenario, createSentCase, transitionCase} from '../support/fixtures';
-import {assignCase, readCase, readNotifications} from './support/cases';
 import {buildRefusal} from './support/refusals';
 
 let scenario;

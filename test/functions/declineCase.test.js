@@ -1,6 +1,6 @@
+import {readCase, readNotifications} from '../support/caseLifecycle';
 import {callAs} from '../support/clients';
 import {createScenario, createSentCase, transitionCase} from '../support/fixtures';
-import {readCase, readNotifications} from './support/cases';
 import {buildInputRefusal, buildRefusal} from './support/refusals';
 
 const REASON = 'Fully booked this month';

@@ -1,9 +1,9 @@
 import {signInWithEmailAndPassword} from 'firebase/auth';
 import {createDentist, createEmployee, createLabOwner, createLogin, lapseSubscription} from '../support/accounts';
 import {readCollection, readDocument, writeDocument} from '../support/adminDocuments';
+import {assignCase, createCaseWithStatus, createDraft, readCase, readNotifications} from '../support/caseLifecycle';
 import {callAs, createSignedOutClient} from '../support/clients';
 import {createPatient, createScenario, createSentCase, transitionCase} from '../support/fixtures';
-import {assignCase, createCaseWithStatus, createDraft, readCase, readNotifications} from './support/cases';
 import {buildInputRefusal, buildRefusal} from './support/refusals';
 
 const deleteAccount = account => callAs(account, 'deleteAccount');

@@ -1,9 +1,9 @@
 import {addMonths, DAY_MS, getMonthKey} from '../../functions/domain/dates';
 import {createEmployee, createLabOwner, lapseSubscription} from '../support/accounts';
 import {updateDocument, writeDocument} from '../support/adminDocuments';
+import {createCaseWithStatus} from '../support/caseLifecycle';
 import {callAs} from '../support/clients';
 import {createScenario} from '../support/fixtures';
-import {createCaseWithStatus} from './support/cases';
 import {buildInputRefusal} from './support/refusals';
 
 let labOwner;

@@ -2,8 +2,8 @@ import {randomUUID} from 'node:crypto';
 import {getLocalDate, getMonthKey} from '../../functions/domain/dates';
 import {createDentist} from '../support/accounts';
 import {readCollection, updateDocument} from '../support/adminDocuments';
+import {createCaseWithStatus} from '../support/caseLifecycle';
 import {createLabLink, createPatient, createScenario, getDateInDays, transitionCase} from '../support/fixtures';
-import {createCaseWithStatus} from './support/cases';
 
 const LAB_TIME_ZONE = 'Pacific/Auckland';
 

@@ -1,7 +1,7 @@
 import {createLabOwner} from '../support/accounts';
 import {readCollection} from '../support/adminDocuments';
+import {createCaseWithStatus, readCase} from '../support/caseLifecycle';
 import {createLabLink, createScenario, createSentCase, createServiceItem} from '../support/fixtures';
-import {createCaseWithStatus, readCase} from './support/cases';
 import {buildInputRefusal} from './support/refusals';
 
 const REMAKE_REFUSAL = buildInputRefusal({'remakeOf.caseId': 'remake-unavailable'});

@@ -1,8 +1,8 @@
 import {createEmployee, createLabOwner} from '../support/accounts';
 import {readCollection} from '../support/adminDocuments';
+import {assignCase, createCaseWithStatus, readCase} from '../support/caseLifecycle';
 import {callAs, getClient} from '../support/clients';
 import {createScenario, createSentCase, transitionCase} from '../support/fixtures';
-import {assignCase, createCaseWithStatus, readCase} from './support/cases';
 import {buildRefusal, getOutcome} from './support/refusals';
 
 let scenario;

@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {readCollection, readDocument, updateDocument} from '../support/adminDocuments';
+import {createDraft, readCase, readNotifications} from '../support/caseLifecycle';
 import {callAs} from '../support/clients';
 import {buildSendRequest, createScenario, createSentCase, createServiceItem, getDateInDays} from '../support/fixtures';
-import {createDraft, readCase, readNotifications} from './support/cases';
 import {buildRefusal} from './support/refusals';
 
 let scenario;

@@ -1,8 +1,8 @@
 import {addDays, getLocalDate} from '../../functions/domain/dates';
 import {readDocument} from '../support/adminDocuments';
+import {createDraft, readCase} from '../support/caseLifecycle';
 import {callAs} from '../support/clients';
 import {buildSendRequest, createPatient, createScenario, createServiceItem, getDateInDays} from '../support/fixtures';
-import {createDraft, readCase} from './support/cases';
 import {buildInputRefusal, buildRefusal, getOutcome} from './support/refusals';
 
 const HOUR_MS = 60 * 60 * 1000;

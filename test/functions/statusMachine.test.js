@@ -1,5 +1,5 @@
+import {createCaseWithStatus, readCase} from '../support/caseLifecycle';
 import {createScenario, getDateInDays, transitionCase} from '../support/fixtures';
-import {createCaseWithStatus, readCase} from './support/cases';
 import {buildRefusal} from './support/refusals';
 
 const STATUSES = ['draft', 'sent', 'accepted', 'delayed', 'completed', 'cancelled'];

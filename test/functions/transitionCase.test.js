@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {createEmployee} from '../support/accounts';
 import {readCollection, readDocument} from '../support/adminDocuments';
+import {assignCase, createCaseWithStatus, readCase, readNotifications} from '../support/caseLifecycle';
 import {createScenario, createSentCase, getDateInDays, transitionCase} from '../support/fixtures';
-import {assignCase, createCaseWithStatus, readCase, readNotifications} from './support/cases';
 import {buildInputRefusal, getOutcome} from './support/refusals';
 
 const DELAY = {proposedDueDate: getDateInDays(20), reason: 'Waiting for an abutment'};

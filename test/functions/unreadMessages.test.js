@@ -1,9 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {lapseSubscription} from '../support/accounts';
 import {readDocument, updateDocument, writeDocument} from '../support/adminDocuments';
+import {readCase, waitForCase} from '../support/caseLifecycle';
 import {callAs} from '../support/clients';
 import {createScenario, createSentCase} from '../support/fixtures';
-import {readCase, waitForCase} from './support/cases';
 import {buildRefusal} from './support/refusals';
 
 let scenario;

@@ -2,7 +2,7 @@ import {randomInt, randomUUID} from 'node:crypto';
 import {buildSentDocuments} from '../../functions/cases/buildSentDocuments';
 import {CLOSED_STATUSES} from '../../functions/domain/caseStatus';
 import {prescriptionSchema} from '../../functions/domain/prescription';
-import {writeDocument} from './adminDocuments';
+import {readCollection, writeDocument} from './adminDocuments';
 import {buildSendRequest} from './fixtures';
 
 /**
@@ -34,4 +34,8 @@ export function getAssigneeFields(employee) {
 
 export function createCases(scenario, caseCount, overrides) {
   return Promise.all(Array.from({length: caseCount}, () => createCase(scenario, overrides)));
+}
+
+export function readPracticeCases(dentist) {
+  return readCollection('cases', ['practiceId', '==', dentist.orgId]);
 }

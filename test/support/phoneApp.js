@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {NavigationIndependentTree} from '@react-navigation/native';
-import {render} from '@testing-library/react-native';
+import {render, waitFor} from '@testing-library/react-native';
 import {deleteApp} from 'firebase/app';
 import {Linking} from 'react-native';
 import {createDevServices} from '../../dev/createDevServices';
@@ -45,4 +45,12 @@ export async function restartApp(app, {path} = {}) {
 export async function launchReadOnlyApp(account, path) {
   await launchApp({account, path});
   await pressButton('Continue read-only');
+}
+
+/** Waits until the query cache on the app's device holds each of texts, so that they survive a restart. */
+export function waitForPersistedTexts({device}, texts) {
+  return waitFor(async () => {
+    const cacheText = (await device.storage.getItem('query-cache')) ?? '';
+    expect(texts.filter(text => !cacheText.includes(text))).toEqual([]);
+  });
 }

@@ -1,5 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {readCollection, readDocument} from './adminDocuments';
+import {readPracticeCases} from './cases';
 import {pressButton, pressControl} from './interactions';
 import {launchApp} from './phoneApp';
 
@@ -48,10 +49,6 @@ export async function reviewAndSend() {
   await pressButton('Send');
 }
 
-export function readPracticeCases(dentist) {
-  return readCollection('cases', ['practiceId', '==', dentist.orgId]);
-}
-
 /** Waits until the practice's only case on the server has expectedFields, and returns it. */
 export function waitForOnlyCase(dentist, expectedFields) {
   return waitFor(async () => {
@@ -67,14 +64,6 @@ export async function waitForSentCase(dentist) {
   const lines = await readCollection(`cases/${labCase.id}/lines`);
   const {totalPrice} = await readDocument(`casePrices/${labCase.id}`);
   return {...labCase, totalPrice, lines: lines.sort((first, second) => first.index - second.index)};
-}
-
-/** Waits until the query cache on the app's device holds each of texts, so that they survive a restart. */
-export function waitForPersistedTexts({device}, texts) {
-  return waitFor(async () => {
-    const cacheText = (await device.storage.getItem('query-cache')) ?? '';
-    expect(texts.filter(text => !cacheText.includes(text))).toEqual([]);
-  });
 }
 
 export function waitForUploadedPhotos(labCase, photoCount) {

@@ -5,8 +5,7 @@ import {createCase, getAssigneeFields} from '../../../test/support/cases';
 import {callAs} from '../../../test/support/clients';
 import {createScenario} from '../../../test/support/fixtures';
 import {enterText, pressButton} from '../../../test/support/interactions';
-import {launchApp} from '../../../test/support/phoneApp';
-import {waitForPersistedTexts} from '../../../test/support/prescriptionForm';
+import {launchApp, waitForPersistedTexts} from '../../../test/support/phoneApp';
 import {enterCredentials, findSelectedTab} from '../../../test/support/session';
 import {getOutboxStorageKey} from '../../outbox/state/outboxStore';
 

@@ -8,9 +8,8 @@ import {createCase} from '../../../test/support/cases';
 import {openChat, readMessages, sendText} from '../../../test/support/chat';
 import {createScenario} from '../../../test/support/fixtures';
 import {enterText, pressButton} from '../../../test/support/interactions';
-import {restartApp, terminateApp} from '../../../test/support/phoneApp';
+import {restartApp, terminateApp, waitForPersistedTexts} from '../../../test/support/phoneApp';
 import {denyCamera, pickPhotos} from '../../../test/support/photos';
-import {waitForPersistedTexts} from '../../../test/support/prescriptionForm';
 
 const TEXT = 'Is A2 in stock?';
 

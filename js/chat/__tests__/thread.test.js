@@ -1,7 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {DAY_MS} from '../../../functions/domain/dates';
-import {createDraft} from '../../../test/functions/support/cases';
 import {createEmployee, lapseSubscription} from '../../../test/support/accounts';
+import {createDraft} from '../../../test/support/caseLifecycle';
 import {createCase} from '../../../test/support/cases';
 import {createMessage, openChat, sendText} from '../../../test/support/chat';
 import {createScenario, createSentCase, transitionCase} from '../../../test/support/fixtures';

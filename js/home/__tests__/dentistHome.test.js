@@ -6,8 +6,7 @@ import {createCase, createCases} from '../../../test/support/cases';
 import {createScenario} from '../../../test/support/fixtures';
 import {pressButton} from '../../../test/support/interactions';
 import {scrollToRow} from '../../../test/support/lists';
-import {launchApp, restartApp} from '../../../test/support/phoneApp';
-import {waitForPersistedTexts} from '../../../test/support/prescriptionForm';
+import {launchApp, restartApp, waitForPersistedTexts} from '../../../test/support/phoneApp';
 
 const LONG_AGO = new Date('2020-01-01');
 

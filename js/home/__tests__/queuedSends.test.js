@@ -3,8 +3,8 @@ import {setIsConnected} from '../../../test/nativeModules/netInfo';
 import {updateDocument} from '../../../test/support/adminDocuments';
 import {createScenario} from '../../../test/support/fixtures';
 import {pressButton} from '../../../test/support/interactions';
-import {restartApp} from '../../../test/support/phoneApp';
-import {reviewAndSend, startCrownPrescription, waitForPersistedTexts} from '../../../test/support/prescriptionForm';
+import {restartApp, waitForPersistedTexts} from '../../../test/support/phoneApp';
+import {reviewAndSend, startCrownPrescription} from '../../../test/support/prescriptionForm';
 
 let scenario;
 

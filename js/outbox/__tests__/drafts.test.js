@@ -1,10 +1,11 @@
 import {DAY_MS} from '../../../functions/domain/dates';
 import {readDocument} from '../../../test/support/adminDocuments';
+import {readPracticeCases} from '../../../test/support/cases';
 import {createScenario} from '../../../test/support/fixtures';
 import {suspendFirestore} from '../../services/firestoreNetwork';
 import {expireConfirmedEntries} from '../state/confirmedEntries';
 import {launchDevice, reconnectAndDrain, startSession, waitForReplay, waitUntilEmpty} from './support/device';
-import {buildDraft, readPracticeCases, readUploadStates} from './support/documents';
+import {buildDraft, readUploadStates} from './support/documents';
 import {blockUploads} from './support/faults';
 import {createPickedPhoto, readMedia} from './support/media';
 
@@ -51,7 +52,7 @@ it('does not send a queued case that is then deleted', async () => {
   await device.deleteDraft(draft);
   await reconnectAndDrain(device);
 
-  expect(await readPracticeCases(scenario)).toEqual([]);
+  expect(await readPracticeCases(scenario.dentist)).toEqual([]);
 });
 
 it.each([
@@ -100,7 +101,7 @@ it('does not recreate a draft that another device deletes during an upload', asy
   uploads.release();
   await waitUntilEmpty(device);
 
-  expect(await readPracticeCases(scenario)).toEqual([]);
+  expect(await readPracticeCases(scenario.dentist)).toEqual([]);
 });
 
 describe('when another device sends the case', () => {
@@ -111,7 +112,7 @@ describe('when another device sends the case', () => {
   }
 
   async function readDrafts() {
-    return (await readPracticeCases(scenario)).filter(({status}) => status === 'draft');
+    return (await readPracticeCases(scenario.dentist)).filter(({status}) => status === 'draft');
   }
 
   async function uploadPhotoThenDisconnect() {

@@ -1,6 +1,7 @@
+import {readPracticeCases} from '../../../test/support/cases';
 import {createScenario} from '../../../test/support/fixtures';
 import {launchDevice, reconnectAndDrain} from './support/device';
-import {buildDraft, readPracticeCases} from './support/documents';
+import {buildDraft} from './support/documents';
 import {blockNextSend, createBarrier} from './support/faults';
 import {createPickedPhoto} from './support/media';
 
@@ -23,7 +24,7 @@ it('repeats a send that is still hanging at reconnection', async () => {
   device.setIsOnline(false);
   await reconnectAndDrain(device);
 
-  expect(await readPracticeCases(scenario)).toMatchObject([{status: 'sent'}]);
+  expect(await readPracticeCases(scenario.dentist)).toMatchObject([{status: 'sent'}]);
 });
 
 it('repeats an upload that is still hanging at reconnection', async () => {
@@ -35,5 +36,5 @@ it('repeats an upload that is still hanging at reconnection', async () => {
   device.setIsOnline(false);
   await reconnectAndDrain(device);
 
-  expect(await readPracticeCases(scenario)).toMatchObject([{draftPhotos: [{uploadState: 'uploaded'}]}]);
+  expect(await readPracticeCases(scenario.dentist)).toMatchObject([{draftPhotos: [{uploadState: 'uploaded'}]}]);
 });

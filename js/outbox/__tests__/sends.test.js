@@ -1,9 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {readCollection, readDocument, updateDocument} from '../../../test/support/adminDocuments';
+import {readPracticeCases} from '../../../test/support/cases';
 import {createScenario, getDateInDays} from '../../../test/support/fixtures';
 import {failNextRequest} from '../../../test/support/requestFailures';
 import {launchDevice, reconnectAndDrain, waitUntilEmpty} from './support/device';
-import {buildDraft, readPracticeCases, readUploadStates} from './support/documents';
+import {buildDraft, readUploadStates} from './support/documents';
 import {blockNextSend, createBarrier, interceptWrite} from './support/faults';
 import {createPickedPhoto, readMedia} from './support/media';
 
@@ -17,7 +18,9 @@ beforeEach(async () => {
 });
 
 async function expectSentOnce() {
-  expect(await readPracticeCases(scenario)).toMatchObject([{id: draft.id, status: 'sent', notes: 'Light contacts'}]);
+  expect(await readPracticeCases(scenario.dentist)).toMatchObject([
+    {id: draft.id, status: 'sent', notes: 'Light contacts'},
+  ]);
   expect(await readCollection(`users/${scenario.labOwner.userId}/notifications`)).toHaveLength(1);
   expect(device.store.getQueue().notices).toEqual([]);
 }

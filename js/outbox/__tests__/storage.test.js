@@ -1,11 +1,12 @@
 import {randomUUID} from 'node:crypto';
 import {setIsDiskFull} from '../../../test/nativeModules/fileSystem';
 import {readDocument} from '../../../test/support/adminDocuments';
+import {readPracticeCases} from '../../../test/support/cases';
 import {createScenario} from '../../../test/support/fixtures';
 import {deleteOutbox} from '../deleteOutbox';
 import {getOutboxStorageKey} from '../state/outboxStore';
 import {launchDevice, reconnectAndDrain} from './support/device';
-import {buildDraft, readMessages, readPracticeCases, readUploadStates} from './support/documents';
+import {buildDraft, readMessages, readUploadStates} from './support/documents';
 import {failWrite} from './support/faults';
 import {createPickedPhoto} from './support/media';
 import storedQueueVersion1 from './support/storedQueueVersion1.json';
@@ -97,7 +98,7 @@ it('keeps a save that the previous tab makes after a takeover', async () => {
   await nextTab.saveDraft(buildDraft(scenario));
   await reconnectAndDrain(nextTab);
 
-  expect(await readPracticeCases(scenario)).toHaveLength(2);
+  expect(await readPracticeCases(scenario.dentist)).toHaveLength(2);
 });
 
 it('deletes a file without an upload at the next start', async () => {

@@ -5,8 +5,8 @@ import {readDocument, updateDocument, writeDocument} from '../../../test/support
 import {createCase} from '../../../test/support/cases';
 import {createScenario} from '../../../test/support/fixtures';
 import {enterText, pressButton} from '../../../test/support/interactions';
-import {launchApp} from '../../../test/support/phoneApp';
-import {pressTiles, reviewAndSend, selectTeeth, waitForPersistedTexts} from '../../../test/support/prescriptionForm';
+import {launchApp, waitForPersistedTexts} from '../../../test/support/phoneApp';
+import {pressTiles, reviewAndSend, selectTeeth} from '../../../test/support/prescriptionForm';
 import {createEmptyDraft} from '../../outbox/drafts';
 import {generateId} from '../../utilities/generateId';
 

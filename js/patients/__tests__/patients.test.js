@@ -5,8 +5,7 @@ import {readCollection} from '../../../test/support/adminDocuments';
 import {createPatient} from '../../../test/support/fixtures';
 import {enterText, pressButton} from '../../../test/support/interactions';
 import {scrollToRow} from '../../../test/support/lists';
-import {launchApp, restartApp} from '../../../test/support/phoneApp';
-import {waitForPersistedTexts} from '../../../test/support/prescriptionForm';
+import {launchApp, restartApp, waitForPersistedTexts} from '../../../test/support/phoneApp';
 import {getRecentPatientsQuery} from '../patientQueries';
 
 const PAGE_SIZE = getRecentPatientsQuery('practiceId').limit;

@@ -1,23 +1,24 @@
 import {randomUUID} from 'node:crypto';
 import {act, screen, waitFor} from '@testing-library/react-native';
-import {AppState, BackHandler} from 'react-native';
+import {BackHandler} from 'react-native';
 import {setIsConnected} from '../../../test/nativeModules/netInfo';
 import {lapseSubscription} from '../../../test/support/accounts';
 import {updateDocument} from '../../../test/support/adminDocuments';
+import {changeAppState} from '../../../test/support/appState';
+import {readPracticeCases} from '../../../test/support/cases';
 import {createScenario} from '../../../test/support/fixtures';
 import {enterText, pressButton} from '../../../test/support/interactions';
-import {launchApp, restartApp, terminateApp} from '../../../test/support/phoneApp';
+import {launchApp, restartApp, terminateApp, waitForPersistedTexts} from '../../../test/support/phoneApp';
 import {pickPhotos} from '../../../test/support/photos';
 import {
   findStep,
-  readPracticeCases,
   selectTeeth,
   startCrownPrescription,
   startPrescription,
   waitForOnlyCase,
-  waitForPersistedTexts,
   waitForSentCase,
 } from '../../../test/support/prescriptionForm';
+import {getOutboxStorageKey} from '../../outbox/state/outboxStore';
 
 const CROWN_DRAFT = {status: 'draft', patientName: 'Maria Santos', draftLines: [{teeth: [36], shade: 'A2'}]};
 
@@ -41,7 +42,7 @@ async function resumeCrownDraft() {
 }
 
 function readStoredOutbox({device}) {
-  return device.storage.getItem(`outbox:${scenario.dentist.userId}`);
+  return device.storage.getItem(getOutboxStorageKey(scenario.dentist.userId));
 }
 
 describe('saving', () => {
@@ -59,7 +60,7 @@ describe('saving', () => {
     setIsConnected(false);
     await enterText('Material details', 'High translucency');
 
-    await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')));
+    await changeAppState('background');
 
     expect(await readStoredOutbox(app)).toContain('High translucency');
   });

@@ -3,19 +3,18 @@ import {trigger} from 'react-native-haptic-feedback';
 import {setIsConnected} from '../../../test/nativeModules/netInfo';
 import {readDocument, updateDocument} from '../../../test/support/adminDocuments';
 import {findTimelineEntry} from '../../../test/support/caseDetail';
+import {readPracticeCases} from '../../../test/support/cases';
 import {createScenario, createSentCase, createServiceItem} from '../../../test/support/fixtures';
 import {enterText, pressButton} from '../../../test/support/interactions';
-import {launchApp, restartApp} from '../../../test/support/phoneApp';
+import {launchApp, restartApp, waitForPersistedTexts} from '../../../test/support/phoneApp';
 import {pickPhotos} from '../../../test/support/photos';
 import {
   findStep,
   pressTeeth,
   pressTiles,
-  readPracticeCases,
   reviewAndSend,
   selectTeeth,
   startCrownPrescription,
-  waitForPersistedTexts,
   waitForSentCase,
   waitForUploadedPhotos,
 } from '../../../test/support/prescriptionForm';

@@ -1,11 +1,11 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {printAsync} from 'expo-print';
 import Share from 'react-native-share';
-import {assignCase} from '../../../test/functions/support/cases';
 import {setDeviceSettings} from '../../../test/nativeModules/localize';
 import {createEmployee, lapseSubscription} from '../../../test/support/accounts';
 import {updateDocument} from '../../../test/support/adminDocuments';
 import {openCaseDetail} from '../../../test/support/caseDetail';
+import {assignCase} from '../../../test/support/caseLifecycle';
 import {createScenario, createSentCase} from '../../../test/support/fixtures';
 import {pressButton} from '../../../test/support/interactions';
 import {launchReadOnlyApp} from '../../../test/support/phoneApp';

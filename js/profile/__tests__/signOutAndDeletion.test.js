@@ -11,6 +11,7 @@ import {launchApp} from '../../../test/support/phoneApp';
 import {failNextRequest} from '../../../test/support/requestFailures';
 import {submitSignIn} from '../../../test/support/session';
 import {createOutbox} from '../../outbox/createOutbox';
+import {getOutboxStorageKey} from '../../outbox/state/outboxStore';
 
 /** Opens Profile with one queued patient, which stays unsent because the subscription has lapsed. */
 async function launchWithUnsentWork() {
@@ -23,7 +24,7 @@ async function launchWithUnsentWork() {
   await outbox.operations.savePatient({id: user.id, fullName: 'Liam Novak', birthYear: null, reference: null});
   await submitSignIn(dentist);
   await screen.findByText('Preferences');
-  return {dentist, readOutbox: () => services.storage.getItem(`outbox:${user.id}`)};
+  return {dentist, readOutbox: () => services.storage.getItem(getOutboxStorageKey(user.id))};
 }
 
 async function submitDeletion(password) {

@@ -1,5 +1,4 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {AppState} from 'react-native';
 import {
   createDentist,
   createEmployee,
@@ -8,6 +7,7 @@ import {
   renewSubscription,
 } from '../../../test/support/accounts';
 import {readDocument} from '../../../test/support/adminDocuments';
+import {changeAppState} from '../../../test/support/appState';
 import {enterText, pressButton, pressControl} from '../../../test/support/interactions';
 import {launchApp} from '../../../test/support/phoneApp';
 import {findSelectedTab, submitSignIn} from '../../../test/support/session';
@@ -162,7 +162,7 @@ describe('returning from the background', () => {
     await findSelectedTab('Home');
     const currentSpy = jest.spyOn(services.subscriptionService, 'current');
 
-    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active'));
+    await changeAppState('active');
 
     await waitFor(() => expect(currentSpy).toHaveBeenCalledTimes(1));
   });

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
-import {createCaseWithStatus} from '../../../../test/functions/support/cases';
 import {readCollection} from '../../../../test/support/adminDocuments';
 import {amendFirstLine, findTimelineEntry, openCaseDetail} from '../../../../test/support/caseDetail';
+import {createCaseWithStatus} from '../../../../test/support/caseLifecycle';
 import {createScenario, transitionCase} from '../../../../test/support/fixtures';
 import {enterText, pressButton, pressControl} from '../../../../test/support/interactions';
 import {failNextRequest} from '../../../../test/support/requestFailures';

@@ -1,8 +1,8 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {createCaseWithStatus, readCase} from '../../../../test/functions/support/cases';
 import {setIsConnected} from '../../../../test/nativeModules/netInfo';
 import {createEmployee, lapseSubscription} from '../../../../test/support/accounts';
 import {findTimelineEntry, openCaseDetail, waitForCaseToLoad} from '../../../../test/support/caseDetail';
+import {createCaseWithStatus, readCase} from '../../../../test/support/caseLifecycle';
 import {createScenario, transitionCase} from '../../../../test/support/fixtures';
 import {enterText, pressButton, pressControl} from '../../../../test/support/interactions';
 import {launchReadOnlyApp} from '../../../../test/support/phoneApp';

@@ -1,9 +1,9 @@
 import {fireEventAsync, screen} from '@testing-library/react-native';
-import {assignCase, createDraft} from '../../../../test/functions/support/cases';
 import {setIsConnected} from '../../../../test/nativeModules/netInfo';
 import {createEmployee} from '../../../../test/support/accounts';
 import {updateDocument, writeDocument} from '../../../../test/support/adminDocuments';
 import {findTimelineEntry, openCaseDetail} from '../../../../test/support/caseDetail';
+import {assignCase, createDraft} from '../../../../test/support/caseLifecycle';
 import {createScenario, createSentCase, getDateInDays} from '../../../../test/support/fixtures';
 import {pressButton} from '../../../../test/support/interactions';
 import {launchApp} from '../../../../test/support/phoneApp';

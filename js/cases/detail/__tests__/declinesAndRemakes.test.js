@@ -1,7 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {createCaseWithStatus, readCase} from '../../../../test/functions/support/cases';
 import {readCollection} from '../../../../test/support/adminDocuments';
 import {findTimelineEntry, openCaseDetail} from '../../../../test/support/caseDetail';
+import {createCaseWithStatus, readCase} from '../../../../test/support/caseLifecycle';
 import {callAs} from '../../../../test/support/clients';
 import {createScenario, createSentCase, transitionCase} from '../../../../test/support/fixtures';
 import {enterText, pressButton, pressControl} from '../../../../test/support/interactions';

@@ -18,10 +18,6 @@ export function buildDraft({labOwner, patient, crown}, overrides) {
   };
 }
 
-export function readPracticeCases({dentist}) {
-  return readCollection('cases', ['practiceId', '==', dentist.orgId]);
-}
-
 export async function readUploadStates(caseId) {
   return (await readCollection(`cases/${caseId}/photos`)).map(photo => photo.uploadState);
 }

@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {doc, onSnapshot} from 'firebase/firestore';
-import {readCollection, readDocument, writeDocument} from '../../support/adminDocuments';
-import {callAs, getClient} from '../../support/clients';
-import {createSentCase, getDateInDays, transitionCase} from '../../support/fixtures';
+import {readCollection, readDocument, writeDocument} from './adminDocuments';
+import {callAs, getClient} from './clients';
+import {createSentCase, getDateInDays, transitionCase} from './fixtures';
 
 const TRANSITIONS_BY_STATUS = {
   sent: [],
