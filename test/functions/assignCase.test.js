@@ -51,7 +51,7 @@ describe('assignCase', () => {
     ["another lab's employee", async () => createEmployee(await createLabOwner())],
     ['the lab owner', () => scenario.labOwner],
     ['a missing user', () => ({userId: 'missing'})],
-  ])('refuses %s as the assignee', async (_, getAssignee) => {
+  ])('refuses %s as the assignee', async (description, getAssignee) => {
     const request = assignCase(scenario.labOwner, labCase, await getAssignee());
 
     await expect(request).rejects.toMatchObject(buildRefusal('employee-not-found'));

@@ -34,7 +34,7 @@ describe('deleteAccount', () => {
     ['an unsubscribed lab owner', () => createLabOwner({isSubscribed: false})],
     ['a lapsed dentist', createLapsedDentist],
     ['a removed employee', createRemovedEmployee],
-  ])('deletes the login of %s', async (_, createAccount) => {
+  ])('deletes the login of %s', async (description, createAccount) => {
     const account = await createAccount();
 
     await deleteAccount(account);

@@ -43,7 +43,7 @@ describe('grant-subscription', () => {
   it.each([
     ['an unknown e-mail address', 'never', 'No registered account has email nobody@test.example'],
     ['a date that does not exist', '2031-02-30', '--expires must be a YYYY-MM-DD date'],
-  ])('fails for %s', async (_, expires, expectedMessage) => {
+  ])('fails for %s', async (description, expires, expectedMessage) => {
     await expect(runScript('nobody@test.example', expires)).rejects.toMatchObject(buildFailure(expectedMessage));
   });
 });

@@ -79,7 +79,7 @@ describe('redeemInviteCode', () => {
   it.each([
     ['a dentist', () => createDentist()],
     ["another lab's employee", async () => createEmployee(await createLabOwner())],
-  ])('refuses %s', async (_, createAccount) => {
+  ])('refuses %s', async (description, createAccount) => {
     await expect(redeemCode(await createAccount())).rejects.toMatchObject(buildRefusal('already-registered'));
   });
 

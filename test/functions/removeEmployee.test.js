@@ -65,7 +65,7 @@ describe('removeEmployee', () => {
   it.each([
     ["another lab's employee", async () => createEmployee(await createLabOwner())],
     ['the lab owner', () => scenario.labOwner],
-  ])('refuses to remove %s', async (_, getAccount) => {
+  ])('refuses to remove %s', async (description, getAccount) => {
     await expect(removeEmployee(await getAccount())).rejects.toMatchObject(buildRefusal('employee-not-found'));
   });
 });

@@ -29,7 +29,7 @@ describe('sendCase refusals', () => {
     ['a deactivated item', () => createServiceItem(scenario.labOwner, {active: false})],
     ["another lab's item", () => otherScenario.crown],
     ['a deleted item', () => ({id: 'deleted'})],
-  ])('flags the line with %s', async (_, getServiceItem) => {
+  ])('flags the line with %s', async (description, getServiceItem) => {
     const lines = [buildLine(scenario.crown), buildLine(await getServiceItem())];
 
     const request = sendCase({lines});
@@ -41,7 +41,7 @@ describe('sendCase refusals', () => {
     ['a soft-deleted patient', () => createPatient(scenario.dentist, {deletedAt: new Date()})],
     ["another practice's patient", () => otherScenario.patient],
     ['a missing patient', () => ({id: 'missing'})],
-  ])('flags %s', async (_, getPatient) => {
+  ])('flags %s', async (description, getPatient) => {
     const patient = await getPatient();
 
     const request = sendCase({patientId: patient.id});

@@ -136,7 +136,7 @@ describe('a delay', () => {
     ['the current proposed date', {proposedDueDate: DELAY.proposedDueDate}, {proposedDueDate: 'not-after-due-date'}],
     ['no date', {proposedDueDate: null}, {proposedDueDate: 'invalid-date'}],
     ['no reason', {reason: null}, {reason: 'required'}],
-  ])('cannot be followed by one with %s', async (_, overrides, expectedErrors) => {
+  ])('cannot be followed by one with %s', async (description, overrides, expectedErrors) => {
     const delay = {proposedDueDate: getDateInDays(30), reason: 'Furnace repair', ...overrides};
 
     const request = transitionCase(labOwner, labCase, 'delayed', delay);

@@ -41,7 +41,7 @@ describe('verifyPurchase', () => {
   it.each([
     ['the same receipt', {}],
     ['an older receipt', {transactionId: randomUUID(), expiresAt: Date.now() + DAY_MS}],
-  ])('keeps the expiry when %s is restored', async (_, overrides) => {
+  ])('keeps the expiry when %s is restored', async (description, overrides) => {
     await verifyPurchase(dentist);
 
     await verifyPurchase(dentist, overrides);

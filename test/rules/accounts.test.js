@@ -99,7 +99,7 @@ describe('subscriptions', () => {
     ['denied', 'is inactive without an expiry', {active: false, expiresAt: null}],
     ['denied', 'is inactive before its expiry', {active: false}],
     ['denied', 'is active after its expiry', {expiresAt: new Date(0)}],
-  ])('a write is %s when the subscription %s', async (expected, _title, overrides) => {
+  ])('a write is %s when the subscription %s', async (expected, description, overrides) => {
     await seedDocuments({'subscriptions/dentist': buildSubscription('dentist', overrides)});
 
     const outcome = await updateAsDentist('patients/patient', {fullName: 'Maria Costa'});

@@ -79,7 +79,7 @@ describe('a patient with cases', () => {
   it.each([
     ['reset', false],
     ['removed', deleteField()],
-  ])('cannot have hasCases %s', async (_title, hasCases) => {
+  ])('cannot have hasCases %s', async (description, hasCases) => {
     expect(await savePatient({hasCases})).toBe('denied');
   });
 });

@@ -42,7 +42,7 @@ it.each([
   ['an inequality, which implies ascending order', {filters: [BY_LAB, BY_DUE_DATE]}],
   ['the two sort fields of a composite index', {orderBy: [['dueDate', 'asc'], ...NEWEST_FIRST]}],
   ['the order that an override keeps', {orderBy: [['remakeOf.caseNumber', 'asc']]}],
-])('serves a query with %s', (_title, definition) => {
+])('serves a query with %s', (description, definition) => {
   expect(isQueryIndexed({collectionPath: 'cases', ...definition}, INDEX_CONFIG)).toBe(true);
 });
 
@@ -59,6 +59,6 @@ it.each([
   ['an exempt field of a subcollection', {collectionPath: 'cases/a/messages', filters: [['text', '==', 'a']]}],
   ['a field of an exempt map', {filters: [['remakeOf.caseId', '==', 'a']]}],
   ['the order that an override drops', {orderBy: [['remakeOf.caseNumber', 'desc']]}],
-])('does not serve a query with %s', (_title, definition) => {
+])('does not serve a query with %s', (description, definition) => {
   expect(isQueryIndexed({collectionPath: 'cases', ...definition}, INDEX_CONFIG)).toBe(false);
 });

@@ -31,7 +31,7 @@ describe.each([
   ['a case', () => getReference('assignedEmployee', 'cases/sent'), 'cases/sent'],
   ['the assigned cases', () => getQuery('assignedEmployee', 'cases', ASSIGNED_CASE_FILTERS), 'cases/sent'],
   ['the messages', () => getQuery('assignedEmployee', 'cases/sent/messages'), 'cases/sent/messages/message'],
-])('an open listener on %s', (_title, getSource, changedPath) => {
+])('an open listener on %s', (description, getSource, changedPath) => {
   it.each([
     ['receives the next change while the employee is a member', {}, 'allowed'],
     ['ends before the next change once the employee is removed', CALLERS.removedEmployee.documentOverrides, 'denied'],

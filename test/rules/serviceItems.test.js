@@ -64,7 +64,7 @@ describe('a service item with cases', () => {
   it.each([
     ['reset', {...ITEM, hasCases: false}],
     ['removed', ITEM],
-  ])('cannot have hasCases %s', async (_title, fields) => {
+  ])('cannot have hasCases %s', async (description, fields) => {
     expect(await saveItem(fields)).toBe('denied');
   });
 });

@@ -53,7 +53,7 @@ describe('addWorkingDays', () => {
     ['Friday', '2027-01-08', 1, '2027-01-11'],
     ['Saturday', '2027-01-09', 5, '2027-01-15'],
     ['Friday', '2027-03-05', 20, '2027-04-02'],
-  ])('skips weekends from %s %s plus %d', (_, date, workingDayCount, expected) => {
+  ])('skips weekends from %s %s plus %d', (description, date, workingDayCount, expected) => {
     expect(addWorkingDays(date, workingDayCount)).toBe(expected);
   });
 });

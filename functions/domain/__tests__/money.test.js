@@ -52,7 +52,7 @@ describe.each(ALL_LOCALES)('parsePrice in %s', locale => {
 describe.each([
   ['formatPriceInput', formatPriceInput, ALL_LOCALES],
   ['formatPrice', formatPrice, LOCALES],
-])('parsePrice after %s', (_, formatAmount, locales) => {
+])('parsePrice after %s', (description, formatAmount, locales) => {
   it.each(locales)('returns any amount in any currency unchanged in %s', locale => {
     const amounts = fc.integer({min: 0, max: MAX_UNIT_PRICE});
     const property = fc.property(amounts, fc.constantFrom(...CURRENCIES), (minorUnits, currency) => {

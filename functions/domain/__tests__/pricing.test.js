@@ -8,7 +8,7 @@ describe('getLineQuantity', () => {
     ['teeth of both arches', 'arch', 2, {teeth: [16, 55, 36]}],
     ['a typed quantity', 'item', 4, {teeth: [11], quantity: 4}],
     ['no typed quantity', 'item', 1, {teeth: [11, 21], quantity: null}],
-  ])('bills %s per %s as %d', (_, pricingUnit, expected, line) => {
+  ])('bills %s per %s as %d', (description, pricingUnit, expected, line) => {
     expect(getLineQuantity(line, pricingUnit)).toBe(expected);
   });
 

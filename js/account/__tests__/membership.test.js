@@ -97,7 +97,7 @@ describe('an employee who is removed while the app is open', () => {
     await launchAndRemoveEmployee();
 
     expect(await screen.findByText('You are no longer in this lab')).toBeOnTheScreen();
-    expect(screen.queryByText('Maria Santos', {includeHiddenElements: true})).toBeNull();
+    expect(screen.queryByText('Maria Santos', {includeHiddenElements: true})).not.toBeOnTheScreen();
   });
 
   it('has the cached cases cleared from the device', async () => {

@@ -77,7 +77,7 @@ describe('registering', () => {
   it.each([
     ['its', {}],
     ['another', {password: 'another-password'}],
-  ])('refuses the e-mail of an existing account with %s password', async (_, overrides) => {
+  ])('refuses the e-mail of an existing account with %s password', async (description, overrides) => {
     await fillRegistration({...(await createDentist()), ...overrides});
 
     await pressButton('Create account');

@@ -46,7 +46,7 @@ it.each([
   await enterText(SEARCH_LABEL, searchText);
 
   expect(await screen.findByText('Alexandra Muñoz')).toBeOnTheScreen();
-  expect(screen.queryByText('Liam Novak')).toBeNull();
+  expect(screen.queryByText('Liam Novak')).not.toBeOnTheScreen();
 });
 
 it('finds an old case whose patient shares a name with the searching practice', async () => {

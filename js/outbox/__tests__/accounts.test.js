@@ -11,7 +11,9 @@ import {buildDraft} from './support/documents';
 import {blockUploads} from './support/faults';
 import {createPickedPhoto, readMedia} from './support/media';
 
-let scenario, device, patient;
+let scenario;
+let device;
+let patient;
 
 beforeEach(async () => {
   scenario = await createScenario();

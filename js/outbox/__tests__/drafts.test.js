@@ -9,7 +9,9 @@ import {buildDraft, readUploadStates} from './support/documents';
 import {blockUploads} from './support/faults';
 import {createPickedPhoto, readMedia} from './support/media';
 
-let scenario, device, draft;
+let scenario;
+let device;
+let draft;
 
 beforeEach(async () => {
   scenario = await createScenario();

@@ -6,7 +6,9 @@ import {readMessages} from './support/documents';
 import {failWrite} from './support/faults';
 import {createPickedPhoto, readMedia} from './support/media';
 
-let scenario, device, caseId;
+let scenario;
+let device;
+let caseId;
 
 beforeEach(async () => {
   scenario = await createScenario();

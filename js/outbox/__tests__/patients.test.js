@@ -4,7 +4,9 @@ import {createScenario, createSentCase} from '../../../test/support/fixtures';
 import {launchDevice, reconnectAndDrain, waitForReplay, waitUntilEmpty} from './support/device';
 import {buildDraft} from './support/documents';
 
-let scenario, device, patientPath;
+let scenario;
+let device;
+let patientPath;
 
 beforeEach(async () => {
   scenario = await createScenario();

@@ -15,7 +15,10 @@ import {buildDraft, readUploadStates} from './support/documents';
 import {blockNextSend, blockUploads} from './support/faults';
 import {createPickedPhoto, readMedia, readUri} from './support/media';
 
-let scenario, device, draft, photo;
+let scenario;
+let device;
+let draft;
+let photo;
 
 beforeEach(async () => {
   scenario = await createScenario();

@@ -17,7 +17,9 @@ import {renderProbe, waitForValue} from './support/hookProbe';
 import {createPickedPhoto} from './support/media';
 
 const NO_ROWS = [];
-let scenario, services, draft;
+let scenario;
+let services;
+let draft;
 
 beforeEach(async () => {
   scenario = await createScenario();

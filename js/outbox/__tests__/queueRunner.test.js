@@ -1,6 +1,8 @@
 import {createQueueRunner} from '../queueRunner';
 
-let drainQueue, canRun, runner;
+let drainQueue;
+let canRun;
+let runner;
 
 beforeEach(() => {
   jest.useFakeTimers({now: 0});

@@ -8,7 +8,9 @@ import {createPickedPhoto} from './support/media';
 // Without timeouts, only the reconnection can end the wait for a hanging request.
 jest.mock('../../services/settleRequest', () => ({settleRequest: request => request}));
 
-let scenario, device, draft;
+let scenario;
+let device;
+let draft;
 
 beforeEach(async () => {
   scenario = await createScenario();

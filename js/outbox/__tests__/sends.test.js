@@ -9,7 +9,9 @@ import {blockNextSend, createBarrier, interceptWrite} from './support/faults';
 import {createPickedPhoto, readMedia} from './support/media';
 
 const PRICE = 12000;
-let scenario, device, draft;
+let scenario;
+let device;
+let draft;
 
 beforeEach(async () => {
   scenario = await createScenario();

@@ -11,7 +11,11 @@ import {failWrite} from './support/faults';
 import {createPickedPhoto} from './support/media';
 import storedQueueVersion1 from './support/storedQueueVersion1.json';
 
-let scenario, device, draft, storage, storageKey;
+let scenario;
+let device;
+let draft;
+let storage;
+let storageKey;
 
 beforeEach(async () => {
   scenario = await createScenario();

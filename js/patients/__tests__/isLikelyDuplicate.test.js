@@ -12,6 +12,6 @@ it.each([
   [false, 'a prefix of the name', {fullName: 'José Muñ'}],
   [false, 'a prefix of the reference', {fullName: 'Ana Ruiz', reference: 'P-104'}],
   [false, 'empty fields', {fullName: '', reference: ''}],
-])('returns %s for %s', (expected, _title, typedPatient) => {
+])('returns %s for %s', (expected, description, typedPatient) => {
   expect(isLikelyDuplicate(STORED_PATIENT, typedPatient)).toBe(expected);
 });

@@ -163,7 +163,7 @@ describe('deleting a patient', () => {
   it.each([
     ['a sent case', createSentPatientCase],
     ['only a draft', createPatientDraft],
-  ])('is soft for a patient with %s', async (_title, createPatientCase) => {
+  ])('is soft for a patient with %s', async (description, createPatientCase) => {
     await createPatientCase();
     await openHistory();
     await screen.findByText('Lab work');

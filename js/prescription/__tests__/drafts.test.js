@@ -193,6 +193,6 @@ describe('a stored draft', () => {
 
     expect(await screen.findByRole('button', {name: 'Send'})).toBeDisabled();
     expect(await screen.findByText('A2')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', {name: 'Edit'})).toBeNull();
+    expect(screen.queryByRole('button', {name: 'Edit'})).not.toBeOnTheScreen();
   });
 });

@@ -23,7 +23,7 @@ describe('the name', () => {
     ['a dentist', () => createDentist()],
     ['a lab owner without a subscription', () => createLabOwner({isSubscribed: false})],
     ['an employee', async () => createEmployee(await createLabOwner())],
-  ])('is changed by %s', async (_, createAccount) => {
+  ])('is changed by %s', async (description, createAccount) => {
     const {userId, displayName} = await openProfile(await createAccount());
     await pressButton(new RegExp(displayName));
     await enterText('Your name', ' Noor Vega ');

@@ -105,7 +105,7 @@ describe('deleting the account', () => {
     ['a dentist without a subscription', () => createDentist({isSubscribed: false})],
     ['a lab owner', () => createLabOwner()],
     ['an employee', async () => createEmployee(await createLabOwner())],
-  ])('deletes %s and returns to Sign in', async (_, createAccount) => {
+  ])('deletes %s and returns to Sign in', async (description, createAccount) => {
     const account = await createAccount();
     await launchApp({account, path: 'profile/delete'});
 

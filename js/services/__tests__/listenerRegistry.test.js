@@ -14,7 +14,8 @@ jest.mock('firebase/firestore', () => {
   return {...firestore, onSnapshot: jest.fn()};
 });
 
-let observer, userPath;
+let observer;
+let userPath;
 
 beforeEach(async () => {
   onSnapshot.mockImplementation(jest.requireActual('firebase/firestore').onSnapshot);
