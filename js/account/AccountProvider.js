@@ -1,6 +1,7 @@
 import {createContext, useContext, useMemo} from 'react';
 import {getSide} from '../../functions/domain/roles';
 import {getSubscriptionState} from '../../functions/domain/subscription';
+import {resolveTimeZone} from '../utilities/resolveTimeZone';
 import {useClockValue} from '../utilities/useClockValue';
 
 const AccountContext = createContext(null);
@@ -15,6 +16,7 @@ export function AccountProvider({user, organization, subscription, children}) {
       side: getSide(user.role),
       user,
       organization,
+      timeZone: resolveTimeZone(organization.timeZone),
       subscription,
       subscriptionState,
       isReadOnly: subscriptionState !== 'active',

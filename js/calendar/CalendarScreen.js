@@ -50,7 +50,7 @@ function DueDateCalendar({openCases, today, selectedDate, onSelectDate}) {
 
 export function CalendarScreen() {
   const strings = useStrings();
-  const today = useToday(useAccount().organization.timeZone);
+  const today = useToday(useAccount().timeZone);
   const openCasesQuery = useOpenCases();
   const [selectedDate, setSelectedDate] = useState(today);
   return (

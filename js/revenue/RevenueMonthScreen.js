@@ -20,8 +20,8 @@ const CasePriceRow = memo(function CasePriceRow({casePrice}) {
   const navigation = useNavigation();
   const strings = useStrings();
   const {formatShortDate} = useFormatters();
-  const {organization} = useAccount();
-  const completedDate = formatShortDate(getLocalDate(casePrice.completedAt, organization.timeZone));
+  const {timeZone} = useAccount();
+  const completedDate = formatShortDate(getLocalDate(casePrice.completedAt, timeZone));
   return (
     <AmountRow
       overline={joinDetails(strings.cases.caseNumber(casePrice.caseNumber), completedDate)}

@@ -8,10 +8,10 @@ const LINE_BREAK = '\r\n';
 const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 
 /** Each column's value for one line of a case. The keys select the headers in strings.revenue.columns. */
-function createColumns({lab, strings, locale, formatTeeth}) {
-  const formatAmount = minorUnits => formatPriceInput(minorUnits, lab.currency, locale);
+function createColumns({currency, timeZone, strings, locale, formatTeeth}) {
+  const formatAmount = minorUnits => formatPriceInput(minorUnits, currency, locale);
   return {
-    completedDate: casePrice => getLocalDate(casePrice.completedAt, lab.timeZone),
+    completedDate: casePrice => getLocalDate(casePrice.completedAt, timeZone),
     caseNumber: casePrice => casePrice.caseNumber,
     practice: casePrice => casePrice.practiceName,
     patient: casePrice => casePrice.patientName,
@@ -22,7 +22,7 @@ function createColumns({lab, strings, locale, formatTeeth}) {
     quantity: (casePrice, line) => line.quantity,
     unitPrice: (casePrice, line) => formatAmount(line.unitPriceSnapshot),
     amount: (casePrice, line) => formatAmount(getLineTotal(line)),
-    currency: () => lab.currency,
+    currency: () => currency,
   };
 }
 

@@ -4,6 +4,6 @@ import {useClockValue} from '../utilities/useClockValue';
 
 /** Returns the current YYYY-MM in the lab's time zone. */
 export function useCurrentMonth() {
-  const {organization} = useAccount();
-  return useClockValue(now => getMonthKey(now, organization.timeZone));
+  const {timeZone} = useAccount();
+  return useClockValue(now => getMonthKey(now, timeZone));
 }

@@ -27,14 +27,14 @@ export function useRevenueExport() {
   const strings = useStrings();
   const {locale} = useFormatters();
   const {formatTeeth} = useToothFormatters();
-  const {organization: lab} = useAccount();
+  const {organization: lab, timeZone} = useAccount();
   const [progress, setProgress] = useState(null);
 
   async function exportRevenue({firebase}, {month, practice}) {
     setProgress(null);
     const definition = getCompletedPricesQuery(lab.id, {month, practiceId: practice?.id});
     const totalCount = await fetchCount(firebase, {...definition, limit: null});
-    const csv = createRevenueCsv({lab, strings, locale, formatTeeth});
+    const csv = createRevenueCsv({currency: lab.currency, timeZone, strings, locale, formatTeeth});
 
     setProgress({exportedCount: 0, totalCount});
     await fetchAllPages(firebase, {...definition, limit: EXPORT_PAGE_SIZE}, casePrices => {

@@ -37,6 +37,12 @@ it('uses a lab’s current time zone for a case that was sent before it changed'
   expect(result.current({labTimeZone: 'UTC'})).toBe('2027-01-09');
 });
 
+it('uses the device’s time zone when the system does not know the lab’s', () => {
+  const {result} = renderHook(useGetLabToday, {wrapper: PracticeInLondon});
+
+  expect(result.current({labTimeZone: 'Asia/Renamed'})).toBe('2027-01-08');
+});
+
 it.each([
   [MINUTE_MS / 2, '2027-01-08'],
   [MINUTE_MS, '2027-01-09'],

@@ -15,7 +15,7 @@ export function useCatalogue(labId) {
  * A document is undefined while it is unknown, and null when it is not available.
  */
 export function useReferences({patientId, labId}) {
-  const today = useToday(useAccount().organization.timeZone);
+  const today = useToday(useAccount().timeZone);
   const patient = usePatient(patientId).data;
   const labs = useConnectedLabs().data;
   const lab = labs && (labs.find(({id}) => id === labId) ?? null);

@@ -16,7 +16,7 @@ const CASE_PRICE = {
 function buildCsv(pages, {locale = 'en-US', currency = 'USD', timeZone = 'UTC'} = {}) {
   const {strings} = createLocalization('en');
   const {formatTeeth} = createToothFormatters('fdi', strings);
-  const csv = createRevenueCsv({lab: {currency, timeZone}, strings, locale, formatTeeth});
+  const csv = createRevenueCsv({currency, timeZone, strings, locale, formatTeeth});
   pages.forEach(csv.appendCases);
   return csv.getContent();
 }
