@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {AccessibilityInfo, View} from 'react-native';
-import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useFormatters, useStrings} from '../strings/LocalizationProvider';
 import {createUseStyles} from '../theme/createUseStyles';
@@ -10,6 +10,7 @@ import {IconCircle} from '../ui/IconCircle';
 import {Column} from '../ui/Layout';
 import {Text} from '../ui/Text';
 import {Touchable} from '../ui/Touchable';
+import {useSlideInStyle} from '../ui/useSlideInStyle';
 import {joinDetails} from '../utilities/joinDetails';
 import {describeNotification} from './describeNotification';
 import {useIncomingNotification} from './useIncomingNotification';
@@ -24,16 +25,14 @@ function Banner({notification, onDismiss}) {
   const formatters = useFormatters();
   const insets = useSafeAreaInsets();
   const openNotification = useOpenNotification();
-  const offset = useSharedValue(-SLIDE_DISTANCE);
-  const slideStyle = useAnimatedStyle(() => ({transform: [{translateY: offset.get()}]}));
+  const slideStyle = useSlideInStyle(-SLIDE_DISTANCE);
   const {icon, tone, title, caseLabel} = describeNotification(notification, strings, formatters);
 
   useEffect(() => {
-    offset.set(withTiming(0, {duration: 200}));
     AccessibilityInfo.announceForAccessibility(joinDetails(title, caseLabel));
     const timeoutId = setTimeout(onDismiss, DISPLAY_DURATION_MS);
     return () => clearTimeout(timeoutId);
-  }, [offset, title, caseLabel, onDismiss]);
+  }, [title, caseLabel, onDismiss]);
 
   function handlePress() {
     onDismiss();

@@ -1,12 +1,13 @@
 import {useCallback, useRef, useState} from 'react';
-import {Modal, StatusBar, View} from 'react-native';
+import {StatusBar, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {SafeAreaProvider, useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Gallery} from 'react-native-zoom-toolkit';
 import {useKeyboardShortcuts} from '../../src/components/KeyboardShortcuts';
 import {useStrings} from '../strings/LocalizationProvider';
 import {createUseStyles} from '../theme/createUseStyles';
 import {RADII, SCREEN_MARGIN} from '../theme/metrics';
+import {FullScreenModal} from '../ui/FullScreenModal';
 import {IconButton} from '../ui/IconButton';
 import {Column, Row} from '../ui/Layout';
 import {Notice} from '../ui/Notice';
@@ -104,18 +105,9 @@ function ViewerContent({photos, initialIndex = 0, onClose}) {
 export function PhotoViewer(props) {
   const strings = useStrings();
   return (
-    <Modal
-      aria-label={strings.photos.photo}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={props.onClose}>
-      <SafeAreaProvider>
-        <ViewerContent {...props} />
-      </SafeAreaProvider>
-    </Modal>
+    <FullScreenModal label={strings.photos.photo} onClose={props.onClose}>
+      <ViewerContent {...props} />
+    </FullScreenModal>
   );
 }
 

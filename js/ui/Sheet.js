@@ -1,18 +1,19 @@
-import {useEffect} from 'react';
-import {Modal, Pressable, StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
-import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
-import {SafeAreaProvider, useSafeAreaInsets} from 'react-native-safe-area-context';
+import Animated from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useFocusRestoration} from '../../src/components/FocusRestoration';
 import {useStrings} from '../strings/LocalizationProvider';
 import {createUseStyles} from '../theme/createUseStyles';
 import {RADII, SCREEN_MARGIN} from '../theme/metrics';
 import {useIsWideLayout} from '../theme/useIsWideLayout';
+import {FullScreenModal} from './FullScreenModal';
 import {IconButton} from './IconButton';
 import {Row} from './Layout';
 import {SheetContent} from './SheetContent';
 import {Text} from './Text';
 import {ToastHost} from './toast/ToastHost';
+import {useSlideInStyle} from './useSlideInStyle';
 
 const SLIDE_DISTANCE = 48;
 
@@ -21,12 +22,7 @@ function SheetPanel({title, onClose, footer, children}) {
   const strings = useStrings();
   const insets = useSafeAreaInsets();
   const isWideLayout = useIsWideLayout();
-  const offset = useSharedValue(SLIDE_DISTANCE);
-  const slideStyle = useAnimatedStyle(() => ({transform: [{translateY: offset.get()}]}));
-
-  useEffect(() => {
-    offset.set(withTiming(0, {duration: 200}));
-  }, [offset]);
+  const slideStyle = useSlideInStyle(SLIDE_DISTANCE);
 
   return (
     <KeyboardAvoidingView
@@ -53,19 +49,10 @@ function SheetPanel({title, onClose, footer, children}) {
 export function Sheet(props) {
   useFocusRestoration();
   return (
-    <Modal
-      aria-label={props.title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={props.onClose}>
-      <SafeAreaProvider>
-        <SheetPanel {...props} />
-        <ToastHost edge="top" />
-      </SafeAreaProvider>
-    </Modal>
+    <FullScreenModal label={props.title} onClose={props.onClose}>
+      <SheetPanel {...props} />
+      <ToastHost edge="top" />
+    </FullScreenModal>
   );
 }
 

@@ -8,7 +8,7 @@ import {Tile} from '../../ui/Tile';
 import {joinDetails} from '../../utilities/joinDetails';
 
 function ItemTile({serviceItem, currency, isSelected, onPress}) {
-  const strings = useStrings().catalogue;
+  const texts = useStrings().catalogue;
   const {formatPrice} = useFormatters();
   const isFullWidth = useIsCompactLayout();
   const {name, material, unitPrice, pricingUnit, turnaroundDays} = serviceItem;
@@ -27,7 +27,7 @@ function ItemTile({serviceItem, currency, isSelected, onPress}) {
       )}
       <Text variant="caption" color="onSurfaceVariant">
         <Text variant="captionStrong">{formatPrice(unitPrice, currency)}</Text>{' '}
-        {joinDetails(strings.perPricingUnit[pricingUnit], turnaroundDays && strings.dayCount(turnaroundDays))}
+        {joinDetails(texts.perPricingUnit[pricingUnit], turnaroundDays && texts.dayCount(turnaroundDays))}
       </Text>
     </Tile>
   );

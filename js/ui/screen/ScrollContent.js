@@ -7,7 +7,7 @@ import {contentStyles} from './contentStyles';
 const FOOTER_CLEARANCE = 120;
 
 /** A screen's scrolling content. It keeps the focused field clear of the keyboard and the footer. */
-export function ScrollContent({hasFloatingAction, style, children}) {
+export function ScrollContent({hasFloatingAction, children}) {
   const {scrollViewRef, contentRef, revealView} = useRevealView();
   return (
     <KeyboardAwareScrollView
@@ -22,7 +22,7 @@ export function ScrollContent({hasFloatingAction, style, children}) {
       <View
         ref={contentRef}
         collapsable={false}
-        style={[contentStyles.column, styles.content, hasFloatingAction && styles.aboveFloatingAction, style]}>
+        style={[contentStyles.column, styles.content, hasFloatingAction && styles.aboveFloatingAction]}>
         <RevealViewContext value={revealView}>{children}</RevealViewContext>
       </View>
     </KeyboardAwareScrollView>
