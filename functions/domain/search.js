@@ -43,6 +43,10 @@ export function getCaseSearchPrefixes({patientName, caseNumber, practiceName, la
   ];
 }
 
+export function getPatientSearchPrefixes({fullName, reference}) {
+  return getSearchPrefixes(`${fullName} ${reference ?? ''}`);
+}
+
 /** Returns the array-contains value for query, which is its longest word, or null when query has no word. */
 export function getQueryPrefix(query) {
   const [longestWord] = splitWords(query).sort((first, second) => second.length - first.length);

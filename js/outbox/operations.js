@@ -1,5 +1,5 @@
 import {getPhotoPath} from '../../functions/domain/photoPaths';
-import {getSearchPrefixes} from '../../functions/domain/search';
+import {getPatientSearchPrefixes} from '../../functions/domain/search';
 import {generateId} from '../utilities/generateId';
 import {normalizeDraft} from './drafts';
 import {appendEntry, buildEntry, findEntry} from './state/entries';
@@ -24,7 +24,7 @@ export function createPatientOperations({store, session}) {
         fullName,
         birthYear,
         reference,
-        searchPrefixes: getSearchPrefixes(`${fullName} ${reference ?? ''}`),
+        searchPrefixes: getPatientSearchPrefixes({fullName, reference}),
         createdAt,
         lastActivityAt: Date.now(),
         deletedAt: null,

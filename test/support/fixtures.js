@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {addDays, getLocalDate} from '../../functions/domain/dates';
-import {getSearchPrefixes} from '../../functions/domain/search';
+import {getPatientSearchPrefixes} from '../../functions/domain/search';
 import {createDentist, createLabOwner} from './accounts';
 import {readDocument, writeDocument} from './adminDocuments';
 import {callAs} from './clients';
@@ -36,7 +36,7 @@ export function createPatient(dentist, {fullName = 'Maria Santos', ...overrides}
     fullName,
     birthYear: 1968,
     reference: null,
-    searchPrefixes: getSearchPrefixes(`${fullName} ${overrides.reference ?? ''}`),
+    searchPrefixes: getPatientSearchPrefixes({fullName, ...overrides}),
     createdAt: new Date(),
     lastActivityAt: new Date(),
     deletedAt: null,

@@ -1,4 +1,4 @@
-import {getSearchPrefixes} from '../../../functions/domain/search.js';
+import {getPatientSearchPrefixes} from '../../../functions/domain/search.js';
 
 function indexLatestPlans(casePlans, getKey) {
   return new Map(casePlans.map(plan => [getKey(plan), plan]));
@@ -8,7 +8,7 @@ function buildPatientDocuments(patients, casePlans) {
   const latestPlans = indexLatestPlans(casePlans, plan => plan.patient.id);
   return patients.map(patient => {
     const latestPlan = latestPlans.get(patient.id);
-    const searchPrefixes = getSearchPrefixes(`${patient.fullName} ${patient.reference ?? ''}`);
+    const searchPrefixes = getPatientSearchPrefixes(patient);
     const usage = latestPlan
       ? {hasCases: true, lastActivityAt: latestPlan.sentAt}
       : {lastActivityAt: patient.createdAt};
