@@ -31,6 +31,7 @@ async function signOut(page) {
 
 for (const role of ROLES) {
   test(`each ${role} screen’s address survives sign-in and reload`, async ({page}) => {
+    test.slow();
     await page.goto('/');
 
     for (const route of await readRoutesOfRole(page, role)) {

@@ -53,16 +53,17 @@ for (const [layoutName, viewport] of Object.entries(VIEWPORTS)) {
   });
 }
 
-test('Back returns to the detail that the side menu closed', async ({page}) => {
+test('leaving a detail by the side menu keeps its list in the history', async ({page}) => {
   await page.setViewportSize(VIEWPORTS.wide);
   await openApp(page, scenario.dentist, '/patients');
 
   await clickButton(page, /Maria Santos/);
   await clickControl(page, 'tab', 'Labs');
-  await expectEntry(page, ['/labs', 'Labs']);
 
-  await page.goBack();
-  await expect(page).toHaveURL(/patients/);
+  await expectHistory(page, [
+    ['/patients', 'Patients'],
+    ['/labs', 'Labs'],
+  ]);
 });
 
 test('Back and Forward work after a reload', async ({page}) => {

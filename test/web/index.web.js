@@ -1,4 +1,5 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {disableNetwork} from 'firebase/firestore';
 import {getStoredMode} from '../../dev/controls/storedModes';
 import {createDevServices} from '../../dev/createDevServices';
 import {ROLES} from '../../functions/domain/roles';
@@ -20,6 +21,10 @@ window.loadRouteTable = async () => {
   return {signedOut: signedOutRoutes.map(describeRoute), main: MAIN_ROUTES.map(describeRoute)};
 };
 
-startWebApp(
-  createDevServices({project: TEST_PROJECT, storage: createAsyncStorage('cuspline-test'), getMode: getStoredMode}),
-);
+const storage = createAsyncStorage('cuspline-test');
+const services = createDevServices({project: TEST_PROJECT, storage, getMode: getStoredMode});
+
+// The emulator keeps the listeners of a channel that was never closed, and runs their queries again on every write.
+addEventListener('pagehide', () => disableNetwork(services.firebase.firestore));
+
+startWebApp(services);

@@ -5,10 +5,10 @@ export function readRouteTable(page) {
   return page.evaluate(() => window.loadRouteTable());
 }
 
-/** Returns the main routes whose first role is role, so that the roles together cover each route. */
+/** Returns role's Home and the routes that list role first, so that the roles together cover each route. */
 export async function readRoutesOfRole(page, role) {
   const {main} = await readRouteTable(page);
-  return main.filter(route => route.roles[0] === role);
+  return main.filter(({name, roles}) => (name === 'Home' ? roles.includes(role) : roles[0] === role));
 }
 
 export function buildRoutePath({name, path}, {routeParams}) {

@@ -12,6 +12,11 @@ function recordErrors(context, browserErrors) {
   });
 }
 
+/** Closing a context dispatches no pagehide event, on which the test entry closes its Firestore channel. */
+function unloadPages(context) {
+  return Promise.all(context.pages().map(page => page.goto('about:blank')));
+}
+
 /** A test that fails on any console error or uncaught exception. secondPage is in a second browser profile. */
 export const test = baseTest.extend({
   browserErrors: async ({browserName}, provideFixture) => {
@@ -22,11 +27,13 @@ export const test = baseTest.extend({
   context: async ({context, browserErrors}, provideFixture) => {
     recordErrors(context, browserErrors);
     await provideFixture(context);
+    await unloadPages(context);
   },
   secondPage: async ({browser, browserErrors}, provideFixture) => {
     const context = await browser.newContext();
     recordErrors(context, browserErrors);
     await provideFixture(await context.newPage());
+    await unloadPages(context);
     await context.close();
   },
 });
