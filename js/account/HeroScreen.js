@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ArchArtwork} from '../teeth/ArchArtwork';
 import {createUseStyles} from '../theme/createUseStyles';
 import {RADII, SCREEN_MARGIN} from '../theme/metrics';
+import {useIsCompactLayout} from '../theme/useIsCompactLayout';
 import {useIsWideLayout} from '../theme/useIsWideLayout';
 import {ToastHost} from '../ui/toast/ToastHost';
 import {OfflineNotice} from './OfflineNotice';
@@ -14,13 +15,14 @@ const KEYBOARD_CLEARANCE = 200;
 
 /**
  * A dark header that holds hero, and a panel that holds children: below it, or beside it in the wide layout.
- * hasLongText moves the artwork aside for a hero that needs most of a phone's width.
+ * hasLongText moves the artwork aside, or omits it in the compact layout, for a hero that needs most of the width.
  */
 export function HeroScreen({hero, hasLongText, children}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isWideLayout = useIsWideLayout();
+  const isCompactLayout = useIsCompactLayout();
   return (
     <View style={[styles.screen, {paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right}]}>
       {isFocused && <StatusBar barStyle="light-content" />}
@@ -33,7 +35,7 @@ export function HeroScreen({hero, hasLongText, children}) {
           <View style={[styles.hero, isWideLayout && styles.wideHero]}>
             <View
               style={isWideLayout ? StyleSheet.absoluteFill : [styles.artwork, hasLongText && styles.offsetArtwork]}>
-              <ArchArtwork />
+              {!(hasLongText && isCompactLayout) && <ArchArtwork />}
             </View>
             {hero}
           </View>

@@ -1,5 +1,6 @@
 import {useServices} from '../services/ServicesProvider';
 import {useStrings} from '../strings/LocalizationProvider';
+import {useMinTextWidthStyle} from '../theme/useMinTextWidthStyle';
 import {Button} from '../ui/Button';
 import {Column, Row} from '../ui/Layout';
 import {Text} from '../ui/Text';
@@ -11,9 +12,10 @@ export function SignedInFooter() {
   const strings = useStrings();
   const services = useServices();
   const {email} = useIdentity();
+  const textStyle = useMinTextWidthStyle(180);
   return (
-    <Row gap={16}>
-      <Column isFlexible>
+    <Row isWrapping>
+      <Column style={textStyle}>
         <Text variant="caption" color="onSurfaceVariant">
           {strings.account.signedInAs(email)}
         </Text>

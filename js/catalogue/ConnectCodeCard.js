@@ -21,7 +21,7 @@ export function ConnectCodeCard() {
           <Text variant="caption" color="inverseOnSurfaceVariant">
             {strings.catalogue.connectCode}
           </Text>
-          <Text variant="title" color="inverseOnSurface" selectable style={styles.code}>
+          <Text variant="title" color="inverseOnSurface" selectable maxFontSizeMultiplier={1.4} style={styles.code}>
             {code}
           </Text>
         </Column>

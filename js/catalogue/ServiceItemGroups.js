@@ -18,7 +18,7 @@ function ServiceItemRow({serviceItem, currency, onPress}) {
       title={name}
       subtitle={joinDetails(material, turnaroundDays && strings.catalogue.dayCount(turnaroundDays))}
       onPress={onPress && (() => onPress(serviceItem))}
-      trailing={
+      value={
         <Column style={styles.price}>
           <Text variant="subtitle" isTabular>
             {formatPrice(unitPrice, currency)}

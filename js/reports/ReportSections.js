@@ -2,6 +2,7 @@ import {StyleSheet} from 'react-native';
 import {LAB_VISIBLE_STATUSES} from '../../functions/domain/caseStatus';
 import {STATUS_TONES} from '../cases/statusAppearance';
 import {useFormatters, useStrings} from '../strings/LocalizationProvider';
+import {useMinTextWidthStyle} from '../theme/useMinTextWidthStyle';
 import {Card} from '../ui/Card';
 import {Column, Row} from '../ui/Layout';
 import {Text} from '../ui/Text';
@@ -19,8 +20,9 @@ function useRateText(count, completedCount, maximumFractionDigits) {
 }
 
 function ReportCard({title, caption, isHalfWidth, children}) {
+  const widthStyle = useMinTextWidthStyle(isHalfWidth ? 130 : 300);
   return (
-    <Card gap={8} style={isHalfWidth ? styles.halfWidth : styles.fullWidth}>
+    <Card gap={8} style={[widthStyle, isHalfWidth && styles.halfWidth]}>
       <Text role="heading" aria-level={2} variant="bodyStrong">
         {title}
       </Text>
@@ -111,8 +113,7 @@ export function ReportSections({report: {onTimeRate, turnaround, statusCounts, r
 
 const styles = StyleSheet.create({
   grid: {alignItems: 'stretch'},
-  halfWidth: {flexGrow: 1, flexBasis: '40%'},
-  fullWidth: {flexGrow: 1, flexShrink: 1, flexBasis: 300},
+  halfWidth: {minWidth: '40%'},
   body: {flexGrow: 1},
   figure: {alignItems: 'baseline'},
 });

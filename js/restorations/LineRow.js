@@ -3,6 +3,7 @@ import {getLineTotal} from '../../functions/domain/pricing';
 import {useFormatters, useStrings} from '../strings/LocalizationProvider';
 import {ArchThumbnail} from '../teeth/ArchThumbnail';
 import {useToothFormatters} from '../teeth/useToothFormatters';
+import {useMinTextWidthStyle} from '../theme/useMinTextWidthStyle';
 import {Column, Row} from '../ui/Layout';
 import {Text} from '../ui/Text';
 import {joinDetails} from '../utilities/joinDetails';
@@ -19,6 +20,7 @@ export function LineRow({line, currency, action}) {
   const strings = useStrings();
   const {formatPrice} = useFormatters();
   const {formatTeeth, formatToothNumbers, formatTeethInWords, formatGroupTitle} = useToothFormatters();
+  const leadingTextStyle = useMinTextWidthStyle(104);
   const {teeth, quantity} = line;
   const isPriced = isLinePriced(line, currency);
   const summaryParts = [
@@ -33,7 +35,7 @@ export function LineRow({line, currency, action}) {
         <ArchThumbnail teeth={teeth} />
         <Column isFlexible>
           <Row isSpread isWrapping gap={0} style={styles.heading}>
-            <Text variant="subtitle" style={styles.leadingText}>
+            <Text variant="subtitle" style={leadingTextStyle}>
               {line.itemName}
             </Text>
             {isPriced && (
@@ -43,7 +45,7 @@ export function LineRow({line, currency, action}) {
             )}
           </Row>
           <Row isWrapping gap={4}>
-            <Text variant="caption" style={styles.leadingText}>
+            <Text variant="caption" style={leadingTextStyle}>
               {joinDetails(...summaryParts)}
             </Text>
             {Boolean(line.shade) && <ShadeChip shade={line.shade} />}
@@ -62,6 +64,4 @@ export function LineRow({line, currency, action}) {
 const styles = StyleSheet.create({
   topAligned: {alignItems: 'flex-start'},
   heading: {alignItems: 'flex-start', columnGap: 8},
-  // A long amount or shade wraps below this text when less than flexBasis would remain.
-  leadingText: {flexGrow: 1, flexShrink: 1, flexBasis: 104, minWidth: 0},
 });

@@ -9,7 +9,7 @@ export function AmountRow({amount, ...rowProps}) {
   const {organization} = useAccount();
   return (
     <ListRow
-      trailing={
+      value={
         <Text variant="bodyStrong" isTabular>
           {formatPrice(amount, organization.currency)}
         </Text>

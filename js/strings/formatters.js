@@ -31,6 +31,12 @@ export function createFormatters(locale, strings) {
     return formatInStyle(date, dayjs().isSame(date, 'year') ? style : 'shortDateWithYear');
   }
 
+  /** A month with its year is always a heading, so it is capitalized in French and Spanish too. */
+  function formatMonth(date) {
+    const text = formatInStyle(date, 'month');
+    return text[0].toUpperCase() + text.slice(1);
+  }
+
   function formatDay(date) {
     if (dayjs().isSame(date, 'day')) {
       return strings.common.today;
@@ -50,7 +56,7 @@ export function createFormatters(locale, strings) {
     formatDate: date => formatWithYearIfNeeded(date, 'date'),
     formatLongDate: date => formatInStyle(date, 'longDate'),
     formatWeekday: date => formatInStyle(date, 'weekday'),
-    formatMonth: date => formatInStyle(date, 'month'),
+    formatMonth,
     formatMonthName: date => formatInStyle(date, 'monthName'),
     formatShortMonth: date => formatInStyle(date, 'shortMonth'),
     formatTime: date => formatInStyle(date, 'time'),

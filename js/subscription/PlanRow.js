@@ -16,7 +16,7 @@ export function PlanRow() {
       icon="credit-card-outline"
       title={name}
       subtitle={expiryText}
-      trailing={<Pill label={strings.subscription.states[state]} tone={STATE_TONES[state]} />}
+      value={<Pill label={strings.subscription.states[state]} tone={STATE_TONES[state]} />}
     />
   );
 }

@@ -7,7 +7,7 @@ export const FLOATING_ACTION_CLEARANCE = 88;
 export const WIDE_LAYOUT_MIN_WIDTH = 900;
 export const MAX_CONTENT_WIDTH = 800;
 
-/** Up to this window width divided by the font scale, tiles take one column and header actions show only an icon. */
+/** Up to this window width divided by the font scale, tiles take one column and collapsible buttons show only an icon. */
 export const COMPACT_LAYOUT_MAX_WIDTH = 350;
 /** Up to this window height divided by the font scale, illustrations shrink to keep the main action in view. */
 export const SHORT_WINDOW_MAX_HEIGHT = 660;

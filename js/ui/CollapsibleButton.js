@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {useIsCompactLayout} from '../theme/useIsCompactLayout';
 import {Button} from './Button';
 
-/** A Button beside a title. In the compact layout it shows only collapsedIcon, which leaves the title its width. */
+/** A Button that shows only collapsedIcon in the compact layout, which leaves its width to the title or content. */
 export function CollapsibleButton({label, icon, collapsedIcon = icon, ...buttonProps}) {
   return useIsCompactLayout() ? (
     <Button aria-label={label} icon={collapsedIcon} style={styles.collapsed} {...buttonProps} />

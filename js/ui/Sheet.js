@@ -33,7 +33,7 @@ function SheetPanel({title, onClose, footer, children}) {
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       <Animated.View style={[styles.panel, isWideLayout ? styles.dialog : {paddingBottom: insets.bottom}, slideStyle]}>
         <Row isSpread style={styles.header}>
-          <Text role="heading" aria-level={2} variant="title" style={styles.title}>
+          <Text role="heading" aria-level={2} variant="title" maxFontSizeMultiplier={1.4} style={styles.title}>
             {title}
           </Text>
           <IconButton icon="close" label={strings.common.close} color="onSurfaceVariant" onPress={onClose} />

@@ -4,6 +4,7 @@ import {useFormatters, useStrings} from '../../strings/LocalizationProvider';
 import {ArchThumbnail} from '../../teeth/ArchThumbnail';
 import {useToothFormatters} from '../../teeth/useToothFormatters';
 import {RADII} from '../../theme/metrics';
+import {useMinTextWidthStyle} from '../../theme/useMinTextWidthStyle';
 import {Badge} from '../../ui/Badge';
 import {Column, Row} from '../../ui/Layout';
 import {Pill} from '../../ui/Pill';
@@ -20,6 +21,8 @@ export function CaseSummary({labCase, today, isPatientHidden, ...touchableProps}
   const strings = useStrings();
   const formatters = useFormatters();
   const toothFormatters = useToothFormatters();
+  const headingStyle = useMinTextWidthStyle(88);
+  const referenceStyle = useMinTextWidthStyle(132);
   const {role, side} = useAccount();
   const {title, work, reference, marks} = describeCase(labCase, {
     role,
@@ -46,7 +49,7 @@ export function CaseSummary({labCase, today, isPatientHidden, ...touchableProps}
       <ArchThumbnail teeth={labCase.teeth} />
       <Column isFlexible>
         <Row gap={0} isWrapping>
-          <Row gap={6} style={styles.heading}>
+          <Row gap={6} style={[headingStyle, styles.leading]}>
             <Text variant="subtitle" numberOfLines={2} style={styles.title}>
               {title}
             </Text>
@@ -58,7 +61,7 @@ export function CaseSummary({labCase, today, isPatientHidden, ...touchableProps}
           {work}
         </Text>
         <Row gap={0} isWrapping>
-          <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} style={styles.reference}>
+          <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} style={[referenceStyle, styles.leading]}>
             {reference}
           </Text>
           {dueLabel && (
@@ -81,9 +84,7 @@ export function CaseSummary({labCase, today, isPatientHidden, ...touchableProps}
 
 const styles = StyleSheet.create({
   summary: {flexDirection: 'row', alignItems: 'flex-start', gap: 12, padding: 12, borderRadius: RADII.card},
-  // On a narrow screen or with large text, the status or date wraps instead of leaving these less than flexBasis.
-  heading: {flexGrow: 1, flexShrink: 1, flexBasis: 88, minWidth: 0, marginRight: 8},
-  reference: {flexGrow: 1, flexShrink: 1, flexBasis: 132, minWidth: 0, marginRight: 8},
+  leading: {marginRight: 8},
   title: {flexShrink: 1, minWidth: 0},
   work: {fontSize: 14},
   marks: {marginTop: 6},

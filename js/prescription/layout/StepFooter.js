@@ -1,6 +1,7 @@
 import {useWatch} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 import {useFormatters, useStrings} from '../../strings/LocalizationProvider';
+import {useMinTextWidthStyle} from '../../theme/useMinTextWidthStyle';
 import {Button} from '../../ui/Button';
 import {Column, Row} from '../../ui/Layout';
 import {Text} from '../../ui/Text';
@@ -42,10 +43,11 @@ export function StepFooter({summary, checkStep = () => true, onNext}) {
   const texts = useStrings().prescription;
   const {steps} = usePrescription();
   const canJumpToReview = useIsSendable() && steps.position.stepName !== 'details';
+  const summaryStyle = useMinTextWidthStyle(100);
   const openNext = onNext ?? steps.openNextStep;
   return (
     <Row isSpread isWrapping>
-      <Column aria-live="polite" style={[styles.summary, summary && styles.truncatedSummary]}>
+      <Column aria-live="polite" style={summary ? summaryStyle : styles.total}>
         {summary ?? <EstimatedTotal />}
       </Column>
       <Row style={[styles.buttons, canJumpToReview && styles.twoButtons]}>
@@ -64,11 +66,10 @@ export function StepFooter({summary, checkStep = () => true, onNext}) {
 }
 
 const styles = StyleSheet.create({
-  summary: {flexGrow: 1},
-  // The total has no flexBasis, so the buttons wrap below a long amount instead of breaking it.
-  truncatedSummary: {flexBasis: 100},
+  // Without a flexBasis, the buttons wrap below a long amount instead of breaking it.
+  total: {flexGrow: 1},
   // Unless they fit in minWidth, Yoga measures growing buttons at maxWidth, and wraps them below the summary.
-  buttons: {flexGrow: 3, minWidth: '36%', maxWidth: 240},
+  buttons: {flexGrow: 1, minWidth: '36%', maxWidth: 240},
   twoButtons: {minWidth: '60%', maxWidth: 360},
   reviewButton: {flexGrow: 1, flexShrink: 1},
   nextButton: {flexGrow: 3, flexShrink: 1},

@@ -42,7 +42,7 @@ export function OpenCasesWarning({openCases}) {
               strings.cases.caseNumber(labCase.caseNumber),
               getOtherOrganizationName(labCase, side),
             )}
-            trailing={<StatusPill status={labCase.status} />}
+            value={<StatusPill status={labCase.status} />}
           />
         ))}
         {sentCases.length > rowCount && (

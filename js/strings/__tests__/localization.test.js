@@ -27,6 +27,12 @@ describe('createLocalization', () => {
     expect(formatters.formatLongDate('2021-01-18')).toBe(expectedText);
   });
 
+  it('capitalizes a French month heading', () => {
+    const {formatters} = createLocalization('fr');
+
+    expect(formatters.formatMonth('2021-01')).toBe('Janvier 2021');
+  });
+
   it('adds the year to a short date of another year', () => {
     const {formatters} = createLocalization('en');
 

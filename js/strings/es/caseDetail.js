@@ -3,7 +3,7 @@ export const caseDetail = {
   title: caseNumber => `Caso ${caseNumber}`,
   chat: 'Chat',
   dueDate: 'Fecha de entrega',
-  proposedDueDate: 'Propuesta del laboratorio',
+  proposedDueDate: 'Fecha propuesta',
   shippedDate: 'Expedido',
   shippingNote: 'Nota de envío',
   notAssigned: 'Sin asignar',

@@ -6,5 +6,5 @@ export const calendar = {
   caseCount: count => `${count} cas`,
   emptyTitle: 'Aucune échéance',
   emptyMessage: date => `Le ${date}, aucun cas en cours n’est attendu.`,
-  nextDue: date => `Prochaine : ${date}`,
+  nextDue: date => `Prochaine\u00a0: ${date}`,
 };

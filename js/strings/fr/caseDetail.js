@@ -3,7 +3,7 @@ export const caseDetail = {
   title: caseNumber => `Cas ${caseNumber}`,
   chat: 'Chat',
   dueDate: 'Échéance',
-  proposedDueDate: 'Proposée par le labo',
+  proposedDueDate: 'Date proposée',
   shippedDate: 'Expédié',
   shippingNote: 'Note d’expédition',
   notAssigned: 'Non attribué',

@@ -5,7 +5,7 @@ export const catalogue = {
     message: 'Choisissez un article pour modifier son prix ou ses détails.',
   },
   empty: {
-    title: 'Aucun article pour l’instant',
+    title: 'Aucun article',
     message: 'Ajoutez ce que votre laboratoire fabrique, avec un prix, pour que les dentistes puissent commander.',
   },
   newItem: 'Nouvel article',
@@ -54,8 +54,8 @@ export const catalogue = {
   active: 'Disponible à la commande',
   activeHint: 'Les dentistes ne voient que les articles disponibles.',
   usedInCases:
-    'Des cas utilisent cet article : il peut être désactivé, pas supprimé. Ils conservent le prix de leur envoi.',
+    'Des cas utilisent cet article\u00a0: il peut être désactivé, pas supprimé. Ils conservent le prix de leur envoi.',
   deleteItem: 'Supprimer l’article',
-  deleteTitle: name => `Supprimer ${name} ?`,
+  deleteTitle: name => `Supprimer ${name}\u00a0?`,
   deleteMessage: 'Il sera retiré définitivement de votre catalogue.',
 };

@@ -15,7 +15,7 @@ export const errors = {
   'employee-not-found': 'Cette personne ne travaille plus dans ce laboratoire.',
   'employee-removed': 'Vous ne faites plus partie de ce laboratoire.',
   'invalid-input': 'Certaines informations ne sont pas valides. Vérifiez-les et réessayez.',
-  'invalid-transition': 'Le statut du cas a changé : cette action n’est plus possible.',
+  'invalid-transition': 'Le statut du cas a changé\u00a0: cette action n’est plus possible.',
   'line-not-found': 'Cette restauration ne fait pas partie de ce cas.',
   'media-failed': 'La photo n’a pas pu être transférée.',
   'media-not-found': 'Le fichier de la photo est introuvable.',

@@ -63,9 +63,9 @@ export const home = {
     subtitle: 'Demandez-lui son code à 8 caractères.',
   },
   fillCatalogue: 'Ajoutez ce que votre laboratoire fabrique, puis donnez votre code de connexion aux dentistes.',
-  addFirstItem: 'Ajouter un premier article',
+  addFirstItem: 'Ajouter un article',
   shareConnectCode:
-    'Votre catalogue est prêt. Partagez votre code de connexion : les cas de vos dentistes arriveront ici.',
+    'Votre catalogue est prêt. Partagez votre code de connexion\u00a0: les cas de vos dentistes arriveront ici.',
   addMoreItems: 'Ajouter d’autres articles',
   awaitAssignment: 'Les cas apparaissent ici dès qu’ils vous sont attribués.',
 };

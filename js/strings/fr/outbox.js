@@ -17,7 +17,7 @@ export const outbox = {
       'Ils proviennent peut-être d’une version plus récente de Cuspline. Mettez l’application à jour, puis réessayez.',
     skip: 'Continuer sans ces envois',
     confirm: 'Continuer',
-    confirmTitle: 'Continuer sans vos envois en attente ?',
+    confirmTitle: 'Continuer sans vos envois en attente\u00a0?',
     confirmMessage:
       'Les brouillons, photos et messages restés sur cet appareil ne seront pas envoyés. Tout ce qui a déjà été envoyé est conservé.',
   },

@@ -30,7 +30,7 @@ export const prescription = {
   patient: 'Patient',
   lab: 'Laboratoire',
   itemsCleared:
-    'Chaque laboratoire a ses propres articles : choisissez à nouveau les travaux. Les dents, les teintes et les détails sont conservés.',
+    'Chaque laboratoire a ses propres articles\u00a0: choisissez à nouveau les travaux. Les dents, les teintes et les détails sont conservés.',
   groupKind: 'Type de travail',
   groupKinds: {
     single: 'Unitaire',

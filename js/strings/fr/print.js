@@ -3,7 +3,7 @@ export const print = {
   title: 'Fiche de laboratoire',
   message: 'Elle ne mentionne aucun prix et peut donc accompagner le travail.',
   print: 'Imprimer',
-  printOrSave: 'Imprimer ou enregistrer en PDF',
+  printOrSave: 'Imprimer ou créer un PDF',
   sharePdf: 'Partager en PDF',
   practice: 'Prescripteur',
   lab: 'Laboratoire',

@@ -15,7 +15,7 @@ export const revenue = {
   increase: percentage => `En hausse de ${percentage} sur le mois précédent`,
   decrease: percentage => `En baisse de ${percentage} sur le mois précédent`,
   exportCsv: 'Export CSV',
-  exportProgress: (count, totalCount) => `Export des cas : ${count} sur ${totalCount}`,
+  exportProgress: (count, totalCount) => `Export des cas\u00a0: ${count} sur ${totalCount}`,
   columns: {
     completedDate: 'Terminé le',
     caseNumber: 'Cas',

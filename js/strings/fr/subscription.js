@@ -1,6 +1,7 @@
 export const subscription = {
-  planEnded: 'Abonnement terminé : lecture seule.',
-  labPlanEnded: 'L’abonnement du laboratoire est terminé : lecture seule. Demandez au responsable de le renouveler.',
+  planEnded: 'Abonnement terminé\u00a0: lecture seule.',
+  labPlanEnded:
+    'L’abonnement du laboratoire est terminé\u00a0: lecture seule. Demandez au responsable de le renouveler.',
   renew: 'Renouveler',
   title: 'Abonnement',
   headlines: {

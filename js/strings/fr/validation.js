@@ -18,7 +18,7 @@ export const validation = {
   'price-too-high': 'Ce prix est trop élevé.',
   'remake-unavailable': 'Le cas d’origine ne peut plus être refait.',
   required: 'Ce champ est obligatoire.',
-  'shade-required': 'Choisissez une teinte ou « Sans teinte ».',
+  'shade-required': 'Choisissez une teinte ou «\u00a0Sans teinte\u00a0».',
   'teeth-required': 'Sélectionnez au moins une dent.',
   'out-of-range': (minimum, maximum) => `Saisissez un nombre entier de ${minimum} à ${maximum}.`,
   'too-long': length => `Utilisez ${length} caractères au plus.`,

@@ -1,31 +1,51 @@
 import {StyleSheet, View} from 'react-native';
+import {useMinTextWidthStyle} from '../../theme/useMinTextWidthStyle';
 import {Icon} from '../Icon';
 import {IconCircle} from '../IconCircle';
-import {Column} from '../Layout';
+import {Column, Row} from '../Layout';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 
-/** A row of a RowGroup. leading replaces the icon. With onPress, the row is a button with a chevron. */
-export function ListRow({icon, tone, leading, overline, title, subtitle, trailing, onPress, hasChevron, ...props}) {
+/**
+ * A row of a RowGroup. leading replaces the icon. value, such as an amount, wraps below the text when both do not fit;
+ * trailing never does. With onPress, the row is a button with a chevron.
+ */
+export function ListRow({
+  icon,
+  tone,
+  leading,
+  overline,
+  title,
+  subtitle,
+  value,
+  trailing,
+  onPress,
+  hasChevron,
+  ...props
+}) {
   const Container = onPress ? Touchable : View;
+  const textStyle = useMinTextWidthStyle(120);
   return (
     <Container onPress={onPress} style={styles.row} {...props}>
       {icon ? <IconCircle icon={icon} tone={tone} /> : leading}
-      <Column isFlexible>
-        {Boolean(overline) && (
-          <Text variant="caption" color="onSurfaceVariant">
-            {overline}
+      <Row gap={12} isFlexible isWrapping style={styles.content}>
+        <Column style={textStyle}>
+          {Boolean(overline) && (
+            <Text variant="caption" color="onSurfaceVariant">
+              {overline}
+            </Text>
+          )}
+          <Text variant="subtitle" color={tone === 'danger' ? 'error' : 'onSurface'}>
+            {title}
           </Text>
-        )}
-        <Text variant="subtitle" color={tone === 'danger' ? 'error' : 'onSurface'}>
-          {title}
-        </Text>
-        {Boolean(subtitle) && (
-          <Text variant="caption" color="onSurfaceVariant">
-            {subtitle}
-          </Text>
-        )}
-      </Column>
+          {Boolean(subtitle) && (
+            <Text variant="caption" color="onSurfaceVariant">
+              {subtitle}
+            </Text>
+          )}
+        </Column>
+        {value}
+      </Row>
       {trailing}
       {(hasChevron ?? Boolean(onPress)) && <Icon name="chevron-right" />}
     </Container>
@@ -34,4 +54,5 @@ export function ListRow({icon, tone, leading, overline, title, subtitle, trailin
 
 const styles = StyleSheet.create({
   row: {minHeight: 60, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10},
+  content: {rowGap: 2},
 });

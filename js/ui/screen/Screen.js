@@ -4,7 +4,7 @@ import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createUseStyles} from '../../theme/createUseStyles';
 import {SCREEN_MARGIN} from '../../theme/metrics';
-import {Button} from '../Button';
+import {CollapsibleButton} from '../CollapsibleButton';
 import {contentStyles} from './contentStyles';
 
 /** The element that every Screen shows under its header: the offline and read-only banners. */
@@ -30,7 +30,9 @@ export function Screen({header, toolbar, footer, floatingAction, children}) {
       </View>
       <View style={styles.content}>
         {children}
-        {floatingAction && <Button variant="accent" icon="plus" style={styles.floatingAction} {...floatingAction} />}
+        {floatingAction && (
+          <CollapsibleButton variant="accent" icon="plus" style={styles.floatingAction} {...floatingAction} />
+        )}
       </View>
       <View style={[footer && styles.footerBar, {paddingBottom: insets.bottom}]}>
         {footer && <View style={[contentStyles.column, styles.footer]}>{footer}</View>}

@@ -1,5 +1,5 @@
-import {StyleSheet} from 'react-native';
 import {useFormatters, useStrings} from '../../../strings/LocalizationProvider';
+import {useMinTextWidthStyle} from '../../../theme/useMinTextWidthStyle';
 import {LabeledValue} from '../../../ui/LabeledValue';
 import {Row} from '../../../ui/Layout';
 import {Pill} from '../../../ui/Pill';
@@ -8,9 +8,8 @@ import {useGetLabToday} from '../../useGetLabToday';
 
 function CaseDate({label, date, color}) {
   const {formatDate} = useFormatters();
-  return (
-    date && <LabeledValue label={label} value={formatDate(date)} variant="subtitle" color={color} style={styles.date} />
-  );
+  const style = useMinTextWidthStyle(120);
+  return date && <LabeledValue label={label} value={formatDate(date)} variant="subtitle" color={color} style={style} />;
 }
 
 export function CaseDates({labCase}) {
@@ -32,5 +31,3 @@ export function CaseDates({labCase}) {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({date: {flexGrow: 1, flexBasis: '45%'}});
