@@ -36,9 +36,10 @@ test('a second tab takes over with the first tab’s open draft', async ({page, 
 });
 
 test('a browser without Web Locks says why the app cannot open', async ({page}) => {
+  await openApp(page, (await createScenario()).dentist);
   await page.addInitScript('delete Navigator.prototype.locks');
 
-  await openApp(page, (await createScenario()).dentist);
+  await page.reload();
 
   await expect(getVisibleText(page, 'Cuspline needs a secure connection')).toBeVisible();
 });
