@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import {signInSchema} from '../../functions/domain/account';
 import {useStrings} from '../strings/LocalizationProvider';
 import {MIN_TOUCH_SIZE} from '../theme/metrics';
+import {useMinTextWidthStyle} from '../theme/useMinTextWidthStyle';
 import {Button} from '../ui/Button';
 import {FieldError} from '../ui/forms/FieldError';
 import {useSchemaForm} from '../ui/forms/useSchemaForm';
@@ -22,6 +23,7 @@ export function SignInScreen({navigation}) {
   const form = useSchemaForm(signInSchema, {email: '', password: ''});
   const signInAction = useAction(signIn, {handleError: showRefusal});
   const submitForm = form.createSubmitHandler(signInAction.run);
+  const refusalStyle = useMinTextWidthStyle(120);
   const refusalCode = form.formState.errors.root?.message;
   const fieldProps = {control: form.control, onChange: () => refusalCode && form.clearErrors('root')};
 
@@ -37,8 +39,8 @@ export function SignInScreen({navigation}) {
       <EmailField {...fieldProps} {...form.getNextFieldProps('password')} />
       <Column>
         <PasswordField {...fieldProps} {...(refusalCode && {error: true})} onSubmitEditing={submitForm} />
-        <Row>
-          <Column isFlexible>
+        <Row isWrapping style={styles.passwordFooter}>
+          <Column style={refusalStyle}>
             <FieldError validationCode={refusalCode} />
           </Column>
           <Touchable onPress={() => setIsResettingPassword(true)} style={styles.resetLink}>
@@ -58,4 +60,7 @@ export function SignInScreen({navigation}) {
   );
 }
 
-const styles = StyleSheet.create({resetLink: {minHeight: MIN_TOUCH_SIZE, maxWidth: '60%', justifyContent: 'center'}});
+const styles = StyleSheet.create({
+  passwordFooter: {justifyContent: 'flex-end', rowGap: 0},
+  resetLink: {minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center'},
+});

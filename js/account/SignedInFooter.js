@@ -1,8 +1,7 @@
 import {useServices} from '../services/ServicesProvider';
 import {useStrings} from '../strings/LocalizationProvider';
-import {useMinTextWidthStyle} from '../theme/useMinTextWidthStyle';
 import {Button} from '../ui/Button';
-import {Column, Row} from '../ui/Layout';
+import {Column} from '../ui/Layout';
 import {Text} from '../ui/Text';
 import {signOut} from './authentication';
 import {useIdentity} from './session/SessionProvider';
@@ -12,15 +11,12 @@ export function SignedInFooter() {
   const strings = useStrings();
   const services = useServices();
   const {email} = useIdentity();
-  const textStyle = useMinTextWidthStyle(180);
   return (
-    <Row isWrapping>
-      <Column style={textStyle}>
-        <Text variant="caption" color="onSurfaceVariant">
-          {strings.account.signedInAs(email)}
-        </Text>
-      </Column>
+    <Column>
+      <Text variant="caption" color="onSurfaceVariant" isCentered>
+        {strings.account.signedInAs(email)}
+      </Text>
       <Button label={strings.account.signOut} variant="text" onPress={() => signOut(services)} />
-    </Row>
+    </Column>
   );
 }

@@ -8,7 +8,7 @@ import {GroupedList} from '../ui/lists/GroupedList';
 import {QueryState} from '../ui/QueryState';
 import {openTab} from '../ui/screen/openTab';
 import {SectionHeader} from '../ui/SectionHeader';
-import {CardsSkeleton} from '../ui/Skeleton';
+import {ScreenSkeleton} from '../ui/Skeleton';
 import {AmountRow} from './AmountRow';
 import {RevenueChart} from './RevenueChart';
 import {RevenueFrame} from './RevenueFrame';
@@ -47,7 +47,7 @@ export function RevenueScreen({navigation}) {
 
   return (
     <RevenueFrame title={strings.revenue.title} exportScope={{}} hasCases={hasCases}>
-      <QueryState query={statsQuery} skeleton={<CardsSkeleton heights={[250, 320]} />}>
+      <QueryState query={statsQuery} skeleton={<ScreenSkeleton heights={[250, 320]} />}>
         {() =>
           hasCases ? (
             <GroupedList data={revenueMonths} renderRow={renderMonthRow} header={header} pagedQuery={statsQuery} />

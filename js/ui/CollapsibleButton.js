@@ -3,11 +3,11 @@ import {useIsCompactLayout} from '../theme/useIsCompactLayout';
 import {Button} from './Button';
 
 /** A Button that shows only collapsedIcon in the compact layout, which leaves its width to the title or content. */
-export function CollapsibleButton({label, icon, collapsedIcon = icon, ...buttonProps}) {
+export function CollapsibleButton({label, icon, collapsedIcon = icon, style, ...buttonProps}) {
   return useIsCompactLayout() ? (
-    <Button aria-label={label} icon={collapsedIcon} style={styles.collapsed} {...buttonProps} />
+    <Button aria-label={label} icon={collapsedIcon} style={[styles.collapsed, style]} {...buttonProps} />
   ) : (
-    <Button label={label} icon={icon} {...buttonProps} />
+    <Button label={label} icon={icon} style={style} {...buttonProps} />
   );
 }
 

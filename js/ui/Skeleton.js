@@ -56,8 +56,8 @@ export function ListSkeleton({rowCount = 5}) {
   );
 }
 
-/** One card-sized block for each of heights. */
-export function CardsSkeleton({heights}) {
+/** Fills a screen's content with one block for each of heights. */
+export function ScreenSkeleton({heights}) {
   const styles = useStyles();
   return (
     <Skeleton style={[contentStyles.column, styles.list]}>

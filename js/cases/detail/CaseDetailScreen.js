@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {useStrings} from '../../strings/LocalizationProvider';
 import {UnavailableScreen} from '../../ui/screen/UnavailableScreen';
-import {CardsSkeleton} from '../../ui/Skeleton';
+import {ScreenSkeleton} from '../../ui/Skeleton';
 import {useCase} from '../useCase';
 import {CaseDetail} from './CaseDetail';
 
@@ -22,7 +22,7 @@ export function CaseDetailScreen({navigation, route}) {
       <UnavailableScreen
         title={strings.caseDetail.pageTitle}
         query={caseQuery}
-        skeleton={<CardsSkeleton heights={[130, 160, 76, 140]} />}
+        skeleton={<ScreenSkeleton heights={[130, 160, 76, 140]} />}
       />
     );
   }

@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import {useFormatters, useStrings} from '../../strings/LocalizationProvider';
 import {useMinTextWidthStyle} from '../../theme/useMinTextWidthStyle';
 import {Button} from '../../ui/Button';
+import {CollapsibleButton} from '../../ui/CollapsibleButton';
 import {Column, Row} from '../../ui/Layout';
 import {Text} from '../../ui/Text';
 import {estimateTotalPrice} from '../form/estimates';
@@ -52,7 +53,8 @@ export function StepFooter({summary, checkStep = () => true, onNext}) {
       </Column>
       <Row style={[styles.buttons, canJumpToReview && styles.twoButtons]}>
         {canJumpToReview && (
-          <Button
+          <CollapsibleButton
+            collapsedIcon="clipboard-check-outline"
             variant="tonal"
             label={texts.review}
             onPress={() => checkStep() && steps.openPosition({stepName: 'review'})}
@@ -71,6 +73,6 @@ const styles = StyleSheet.create({
   // Unless they fit in minWidth, Yoga measures growing buttons at maxWidth, and wraps them below the summary.
   buttons: {flexGrow: 1, minWidth: '36%', maxWidth: 240},
   twoButtons: {minWidth: '60%', maxWidth: 360},
-  reviewButton: {flexGrow: 1, flexShrink: 1},
+  reviewButton: {minWidth: 52, flexGrow: 1, flexShrink: 1},
   nextButton: {flexGrow: 3, flexShrink: 1},
 });

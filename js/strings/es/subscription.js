@@ -15,7 +15,7 @@ export const subscription = {
       records: 'El historial de cada paciente',
     },
     lab: {
-      cases: 'Todos los casos en una bandeja',
+      cases: 'Sus casos en una bandeja',
       team: 'Todo su equipo incluido',
       records: 'Informes e ingresos',
     },

@@ -24,7 +24,7 @@ export function ListRow({
   ...props
 }) {
   const Container = onPress ? Touchable : View;
-  const textStyle = useMinTextWidthStyle(120);
+  const textStyle = useMinTextWidthStyle(110);
   return (
     <Container onPress={onPress} style={styles.row} {...props}>
       {icon ? <IconCircle icon={icon} tone={tone} /> : leading}
@@ -54,5 +54,5 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: {minHeight: 60, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10},
-  content: {rowGap: 2},
+  content: {justifyContent: 'flex-end', rowGap: 2},
 });
