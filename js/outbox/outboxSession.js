@@ -7,7 +7,9 @@ export function createOutboxSession({firebase, mediaStore}, initialUser) {
 
   const isSignedIn = () => conditions.isStarted && firebase.auth.currentUser?.uid === initialUser.id;
 
-  function createAccess(isActive) {
+  function createAccess(isAbandoned) {
+    const isActive = () => isSignedIn() && !isAbandoned();
+
     function guardService(service) {
       if (!isActive()) {
         throw new AppError('sign-in-required', `The session of userId ${initialUser.id} has ended`, {
@@ -19,6 +21,7 @@ export function createOutboxSession({firebase, mediaStore}, initialUser) {
 
     return {
       isActive,
+      isAbandoned,
       getUser: () => conditions.user,
       getFirebase: () => guardService(firebase),
       getMediaStore: () => guardService(mediaStore),
@@ -32,7 +35,7 @@ export function createOutboxSession({firebase, mediaStore}, initialUser) {
   }
 
   return {
-    ...createAccess(isSignedIn),
+    ...createAccess(() => false),
     canRun: () => isSignedIn() && !conditions.isPaused,
 
     /**
@@ -43,7 +46,7 @@ export function createOutboxSession({firebase, mediaStore}, initialUser) {
       return new Promise((resolve, reject) => {
         const attempt = {reject};
         runningAttempts.add(attempt);
-        sendRequests(createAccess(() => isSignedIn() && runningAttempts.has(attempt)))
+        sendRequests(createAccess(() => !runningAttempts.has(attempt)))
           .finally(() => runningAttempts.delete(attempt))
           .then(resolve, reject);
       });

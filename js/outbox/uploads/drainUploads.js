@@ -31,7 +31,7 @@ async function runUpload(context, upload) {
   } catch (cause) {
     const error = normalizeError(cause);
     // An abandoned attempt must not mark the photo as failed while its retry is running.
-    if (context.session.isActive()) {
+    if (!context.session.isAbandoned()) {
       setUploadError(context.store, storagePath, error);
     }
     if (entry.photo && isUploadRefusal(error)) {
