@@ -6,7 +6,7 @@ const LOAD_TIMEOUT_MS = 30000;
 const SCENE_SETTLE_MS = 400;
 const VIEW_SETTLE_MS = 250;
 
-async function waitForContent(page, loadingLabel) {
+async function waitUntilLoaded(page, loadingLabel) {
   await page
     .getByRole('progressbar', {name: loadingLabel, exact: true})
     .first()
@@ -22,7 +22,7 @@ export async function captureViews(page, {sceneName, isLoading, viewNames, outpu
     await page.setViewportSize(viewport);
     await page.emulateMedia({colorScheme});
     if (!isLoading) {
-      await waitForContent(page, strings.common.loading);
+      await waitUntilLoaded(page, strings.common.loading);
     }
     await page.waitForTimeout(VIEW_SETTLE_MS);
     await page.screenshot({path: join(outputDirectory, viewName, `${sceneName}.png`)});

@@ -1,4 +1,4 @@
-import {clickButton, closeSheet, fillField, openScreen, scrollToText, waitForText} from '../steps.mjs';
+import {clickButton, clickRadio, closeSheet, fillField, openScreen, scrollToText, waitForText} from '../steps.mjs';
 import {EMAILS} from './emails.mjs';
 
 export function getAccountFlows({account, common, errors, profile}) {
@@ -17,6 +17,12 @@ export function getAccountFlows({account, common, errors, profile}) {
         'register-invalid': [clickButton(account.createAccount)],
         'join-lab': [openScreen('/join')],
         'join-lab-invalid': [clickButton(account.join)],
+      },
+    },
+    {
+      scenes: {
+        'register-lab': [clickButton(account.register), clickRadio(account.roles.technician)],
+        'register-currency-sheet': [clickButton(account.currency)],
       },
     },
     {email: EMAILS.removedEmployee, scenes: {'employee-removed': []}},

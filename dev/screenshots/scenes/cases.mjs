@@ -19,6 +19,7 @@ export function getCaseFlows({caseDetail, photos, print}) {
         'case-dentist-completed': [closeSheet, openScreen('/cases/completed-crown')],
         'case-remake-sheet': [clickButton(caseDetail.remake.action)],
         'case-dentist-cancelled': [closeSheet, openScreen('/cases/cancelled-guard')],
+        'case-primary-teeth': [openScreen('/cases/primary-crown'), scrollToText(caseDetail.patient)],
         'case-error': [openScreen('/cases/unknown')],
         'case-offline': [goOffline, openScreen('/cases/full-denture')],
       },

@@ -14,6 +14,7 @@ export function getExtremeFlows({caseDetail, prescription, revenue}) {
         'profile-extreme': [openScreen('/profile')],
         'prescription-review-extreme': [openScreen('/prescriptions/extreme-draft')],
         'prescription-restoration-extreme': [clickButton(prescription.editSection(prescription.restorations))],
+        'prescription-split-sheet-extreme': [clickButton(prescription.splitLine)],
       },
     },
     {

@@ -9,7 +9,11 @@ export function getLabFlows({catalogue, common, employees, reports, revenue}) {
       scenes: {
         'catalogue-list': [openScreen('/catalogue')],
         'catalogue-item': [openScreen('/catalogue/northlight-zirconiaCrown')],
-        'catalogue-new-item-invalid': [openScreen('/catalogue/new'), clickButton(common.save)],
+        'catalogue-delete-sheet': [
+          openScreen('/catalogue/northlight-metalCeramicCrown'),
+          clickButton(catalogue.deleteItem),
+        ],
+        'catalogue-new-item-invalid': [closeSheet, openScreen('/catalogue/new'), clickButton(common.save)],
         'employees-list': [openScreen('/employees')],
         'employees-revoke-sheet': [clickButton(employees.revoke)],
         'employee-detail': [closeSheet, openScreen('/employees/ines')],

@@ -42,7 +42,13 @@ export function getPrescriptionFlows({cases, home, photos, prescription, restora
           clickRadio('A3'),
           clickButton(restorations.addZones),
         ],
+        'prescription-remove-zones-sheet': [
+          clickRadio(restorations.zones.cervicalShade),
+          clickRadio('A4'),
+          clickButton(restorations.removeZones),
+        ],
         'prescription-design-details': [
+          closeSheet,
           clickButton(restorations.designDetails),
           scrollToText(restorations.fields.proximalContact),
         ],
