@@ -8,8 +8,8 @@ import {test} from './support/test';
 
 const CONNECT_CODE_PATTERN = /^[A-Z\d]{4}\W[A-Z\d]{4}$/;
 
-// An account that registers in the United States numbers teeth in Universal notation instead of FDI.
-test.use({locale: 'en-GB'});
+// A new account's tooth notation and currency follow its region. Ireland uses FDI and the euro.
+test.use({locale: 'en-IE'});
 
 async function registerAndSubscribe(page, roleName, namesByLabel) {
   const {email, password} = generateCredentials();
@@ -24,7 +24,7 @@ async function registerAndSubscribe(page, roleName, namesByLabel) {
 
 async function addServiceItem(page, {name, restorationType, price}) {
   await clickButton(page, 'New item');
-  await fillFields(page, {Name: name, Material: 'Zirconia', 'Price (GBP)': price, 'Turnaround (working days)': '5'});
+  await fillFields(page, {Name: name, Material: 'Zirconia', 'Price (EUR)': price, 'Turnaround (working days)': '5'});
   await clickControl(page, 'radio', restorationType);
   await clickButton(page, 'Save');
   await expect(getControl(page, 'button', new RegExp(name))).toBeVisible();
@@ -80,7 +80,7 @@ test('a new dentist sends a prescription, and a new lab takes it to Completed', 
   await test.step('the lab sees the case arrive with its photos', async () => {
     await clickButton(labPage, /^Maria Santos/);
     await expect(getVisibleText(labPage, /14–16/)).toBeVisible();
-    await expect(getVisibleText(labPage, '£450.00')).toBeVisible();
+    await expect(getVisibleText(labPage, '€450.00')).toBeVisible();
     await expectDecodedPhotos(labPage, 2);
   });
 
