@@ -14,12 +14,12 @@ function registerFont(family, url, descriptors) {
 }
 
 export function startWebApp(services) {
-  const textFont = {weight: '100 900', display: 'swap'};
+  const textFont = {weight: '400 700', display: 'swap'};
   registerFont('Inter', latinExtendedFontUrl, {...textFont, unicodeRange: LATIN_EXTENDED_RANGE});
   registerFont('Inter', latinFontUrl, textFont);
   registerFont('MaterialDesignIcons', iconFontUrl, {display: 'block'});
 
   enableSpaceKeyActivation();
   registerApp(services);
-  AppRegistry.runApplication(appConfig.name, {rootTag: document.getElementById('root')});
+  return AppRegistry.runApplication(appConfig.name, {rootTag: document.getElementById('root')});
 }

@@ -6,7 +6,7 @@ import {SplashScreen} from '../../ui/screen/SplashScreen';
 export function SignedInApp({identity}) {
   const {data: AccountGate, error} = useQuery({
     queryKey: ['signedInApp'],
-    queryFn: async () => (await import(/* webpackChunkName: "signedIn" */ '../AccountGate')).AccountGate,
+    queryFn: async () => (await import('../AccountGate')).AccountGate,
     staleTime: Infinity,
   });
   if (error) {

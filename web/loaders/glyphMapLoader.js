@@ -1,0 +1,5 @@
+const {findUsedGlyphs} = require('./findUsedGlyphs');
+
+module.exports = function subsetGlyphMap() {
+  return JSON.stringify(findUsedGlyphs(this));
+};
