@@ -44,7 +44,7 @@ const developmentZone = {
 
 const HERMES_MESSAGE = 'Hermes does not implement this Intl API on both platforms.';
 const DOM_GLOBALS = ['window', 'document', 'navigator', 'location', 'localStorage', 'indexedDB'];
-const TEST_FILES = ['test/**', '**/__tests__/**'];
+const TEST_FILES = ['test/**', '**/__tests__/**', 'benchmark/phone/**'];
 
 module.exports = {
   root: true,
@@ -103,7 +103,7 @@ module.exports = {
         ],
       },
     },
-    {files: ['*.web.js', 'test/web/**', 'dev/screenshots/**'], env: {browser: true}},
+    {files: ['*.web.js', 'test/web/**', 'benchmark/**/*.mjs', 'dev/screenshots/**'], env: {browser: true}},
     {
       files: ['*.mjs', '*.config.js', 'functions/**', 'dev/functions/**', 'web/**', ...TEST_FILES],
       env: {node: true},

@@ -3,7 +3,7 @@ import {join} from 'node:path';
 
 export const ROOT_DIRECTORY = join(import.meta.dirname, '..');
 
-function readJsonFile(path) {
+export function readJsonFile(path) {
   return JSON.parse(readFileSync(join(ROOT_DIRECTORY, path), 'utf8'));
 }
 

@@ -1,16 +1,15 @@
 import {mkdirSync} from 'node:fs';
 import {join} from 'node:path';
-import waitOn from 'wait-on';
 import {DEV_PROJECT, FIREBASE_CONFIG_PATH, LOGINS, ROOT_DIRECTORY} from './devProject.mjs';
 import {assertPrerequisites} from './launcher/prerequisites.mjs';
 import {superviseProcesses} from './launcher/supervisor.mjs';
+import {waitForEmulators, waitForUrls} from './launcher/waitForUrls.mjs';
 
 const {projectId, host, emulators} = DEV_PROJECT;
 const WEB_PORT = 3000;
 const METRO_PORT = 8081;
 const DATA_DIRECTORY = 'dev/data';
 const EMULATOR_LOG_PATH = `${DATA_DIRECTORY}/emulators.log`;
-const STARTUP_TIMEOUT_MS = 10 * 60 * 1000;
 
 function getPortsByServerName() {
   const emulatorPorts = Object.entries(emulators)
@@ -22,16 +21,6 @@ function getPortsByServerName() {
     Metro: METRO_PORT,
     'web app': WEB_PORT,
   };
-}
-
-function waitForUrls(addresses, expectedStatus) {
-  return waitOn({
-    resources: addresses.map(address => `http-get://${address}`),
-    validateStatus: status => status === expectedStatus,
-    proxy: false,
-    simultaneous: 1,
-    timeout: STARTUP_TIMEOUT_MS,
-  });
 }
 
 function printSummary() {
@@ -56,12 +45,8 @@ async function startServers(supervisor) {
   await assertPrerequisites(host, getPortsByServerName());
   console.log('Starting the Firebase emulators, Metro and the web app…');
   mkdirSync(join(ROOT_DIRECTORY, DATA_DIRECTORY), {recursive: true});
-  // A function answers only after every emulator has imported its data. A stop before then would replace the
-  // saved data with a partial export.
-  const emulatorsReadyPromise = waitForUrls(
-    [`${host}:${emulators.functions.port}/${projectId}/us-central1/media`],
-    401,
-  );
+  // A stop before the import has finished would replace the saved data with a partial export.
+  const emulatorsReadyPromise = waitForEmulators(DEV_PROJECT);
   supervisor.startServer(
     `firebase emulators:start --config ${FIREBASE_CONFIG_PATH} --project ${projectId} ` +
       `--import ${DATA_DIRECTORY}/emulators --export-on-exit`,

@@ -27,7 +27,9 @@ function addDocument(batch, [collectionPath, {id, ...fields}]) {
 
 function addCase(batch, casePlan) {
   const {documents, statsContribution} = buildCaseDocuments(casePlan);
-  documents.forEach(document => addDocument(batch, document));
+  documents
+    .filter(([collectionPath]) => !(casePlan.omitsSubcollections && collectionPath.startsWith('cases/')))
+    .forEach(document => addDocument(batch, document));
   if (statsContribution) {
     incrementMonthlyStats(batch, casePlan.lab.id, statsContribution);
   }

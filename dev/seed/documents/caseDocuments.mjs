@@ -6,8 +6,8 @@ import {applyEvent} from './caseEvents.mjs';
 import {buildNotificationDocuments} from './notificationDocuments.mjs';
 import {buildPrescriptionPhotos} from './planPhotos.mjs';
 
-// A case plan is {caseId, dentist, lab, patient, lines, dueDate, sentAt}, and optionally events, photoSvgs and any
-// other prescription field. Its lines hold the service item itself, as item.
+// A case plan is {caseId, dentist, lab, patient, lines, dueDate, sentAt}, and optionally events, photoSvgs,
+// omitsSubcollections and any other prescription field. Its lines hold the service item itself, as item.
 
 const CASE_NUMBER_BASE = 1000;
 
