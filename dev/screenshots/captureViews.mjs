@@ -14,7 +14,7 @@ async function waitUntilLoaded(page, loadingLabel) {
 }
 
 /** Saves the page's current state as outputDirectory/viewName/sceneName.png for each of viewNames. */
-export async function captureViews(page, {sceneName, isLoading, viewNames, outputDirectory, strings}) {
+export async function captureViews(page, {sceneName, isLoading, viewNames, viewSteps, outputDirectory, strings}) {
   await page.mouse.move(0, 0);
   await page.waitForTimeout(SCENE_SETTLE_MS);
   for (const viewName of viewNames) {
@@ -25,6 +25,9 @@ export async function captureViews(page, {sceneName, isLoading, viewNames, outpu
       await waitUntilLoaded(page, strings.common.loading);
     }
     await page.waitForTimeout(VIEW_SETTLE_MS);
+    for (const runStep of viewSteps) {
+      await runStep(page);
+    }
     await page.screenshot({path: join(outputDirectory, viewName, `${sceneName}.png`)});
   }
   // The steps of the next scene expect the phone layout.

@@ -30,7 +30,8 @@ async function captureFlow(page, {scenes, isLoading}, captureOptions) {
         await runStep(page);
       }
       const viewNames = isSelected ? captureOptions.viewNames : [];
-      await captureViews(page, {...captureOptions, sceneName: name, isLoading, viewNames});
+      const viewSteps = steps.filter(step => step.isRepeatedPerView);
+      await captureViews(page, {...captureOptions, sceneName: name, isLoading, viewNames, viewSteps});
       console.log(`${isSelected ? 'Captured' : 'Skipped'} ${name}`);
     } catch (error) {
       reportFailure(`Failed ${name}: ${error.message}`);

@@ -11,7 +11,8 @@ function isChannelTermination(request) {
 /** Keeps every write from reaching the emulators, so that a run leaves their data as it was. */
 export async function blockWrites(context) {
   await context.route(`${FIRESTORE_PATH}/Write/**`, leavePending);
-  await context.route(TRANSACTION_COMMIT_PATH, leavePending);
+  // A pending commit would block every other Firestore operation.
+  await context.route(TRANSACTION_COMMIT_PATH, route => route.abort());
   await context.route(`${FUNCTIONS_PATH}/**`, route => {
     const request = route.request();
     const isRead = request.method() === 'GET' || request.url().endsWith('/getLabReport');

@@ -35,17 +35,19 @@ export function fillSearch(text) {
   return async page => (await findControl(page, 'searchbox')).fill(text);
 }
 
-export function waitForText(text) {
-  return page => page.getByText(text).filter({visible: true}).first().waitFor();
+function findText(page, text, options) {
+  return page.getByText(text, options).filter({visible: true}).first();
 }
 
+export function waitForText(text) {
+  return page => findText(page, text).waitFor();
+}
+
+/** This step is repeated in each view, because a resize moves the text. */
 export function scrollToText(text) {
-  return page =>
-    page
-      .getByText(text, {exact: true})
-      .filter({visible: true})
-      .first()
-      .evaluate(element => element.scrollIntoView({block: 'center'}));
+  const runStep = page =>
+    findText(page, text, {exact: true}).evaluate(element => element.scrollIntoView({block: 'center'}));
+  return Object.assign(runStep, {isRepeatedPerView: true});
 }
 
 export function openScreen(path) {

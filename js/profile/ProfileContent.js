@@ -22,7 +22,7 @@ export function ProfileContent() {
     <ScrollContent>
       <RowGroup>
         <ListRow
-          leading={<Avatar name={user.displayName} size={60} />}
+          leading={<Avatar name={user.displayName} />}
           overline={strings.account.roles[user.role]}
           title={user.displayName}
           subtitle={user.email}

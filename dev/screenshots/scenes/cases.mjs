@@ -2,15 +2,14 @@ import {goOffline, suspendReads} from '../network.mjs';
 import {clickButton, closeSheet, openScreen, scrollToText} from '../steps.mjs';
 import {EMAILS} from './emails.mjs';
 
-export function getCaseFlows({caseDetail, photos, print}) {
+export function getCaseFlows({caseDetail, print}) {
   return [
     {
       email: EMAILS.dentist,
       scenes: {
         'case-dentist-delayed': [openScreen('/cases/delayed-bridge')],
         'case-chart-and-notes': [scrollToText(caseDetail.notes)],
-        'case-photo-viewer': [clickButton(photos.photoOfTotal(1, 3))],
-        'case-print-sheet': [closeSheet, clickButton(print.action)],
+        'case-print-sheet': [clickButton(print.action)],
         'case-amend': [closeSheet, openScreen('/cases/delayed-bridge/lines/line-0')],
         'case-dentist-sent': [openScreen('/cases/sent-veneers')],
         'case-cancel-sheet': [clickButton(caseDetail.cancel.action)],

@@ -1,5 +1,5 @@
 import {goOffline} from '../network.mjs';
-import {attachPhoto, clickButton, fillField, openScreen, waitForText} from '../steps.mjs';
+import {attachPhoto, clickButton, closeSheet, fillField, openScreen, waitForText} from '../steps.mjs';
 import {EMAILS} from './emails.mjs';
 
 export function getChatFlows({chat, errors, photos}) {
@@ -8,7 +8,8 @@ export function getChatFlows({chat, errors, photos}) {
       email: EMAILS.dentist,
       scenes: {
         'chat-dentist': [openScreen('/cases/delayed-bridge/chat')],
-        'chat-closed': [openScreen('/cases/read-only-chat/chat')],
+        'chat-photo-viewer': [clickButton(photos.photo)],
+        'chat-closed': [closeSheet, openScreen('/cases/read-only-chat/chat')],
         'chat-draft': [openScreen('/cases/draft-complete/chat')],
         'chat-empty': [openScreen('/cases/primary-crown/chat')],
         'chat-photo-sources': [clickButton(chat.attachPhoto)],

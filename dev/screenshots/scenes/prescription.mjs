@@ -41,6 +41,7 @@ export function getPrescriptionFlows({cases, home, photos, prescription, restora
           clickRadio('Zirconia bridge'),
           clickRadio('A3'),
           clickButton(restorations.addZones),
+          scrollToText(restorations.zones.incisalShade),
         ],
         'prescription-remove-zones-sheet': [
           clickRadio(restorations.zones.cervicalShade),

@@ -44,7 +44,9 @@ export function TileField({control, name, label, options, selection = 'single', 
               isSelected={isSelected}
               disabled={disabled}
               onPress={() => handlePress(option.value)}>
-              <Text color={isSelected ? 'onPrimaryContainer' : 'onSurface'}>{option.label}</Text>
+              <Text isTabular color={isSelected ? 'onPrimaryContainer' : 'onSurface'}>
+                {option.label}
+              </Text>
             </Tile>
           );
         })}
