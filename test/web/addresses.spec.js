@@ -3,6 +3,7 @@ import {ROLES} from '../../functions/domain/roles';
 import {createBusiness} from './support/business';
 import {clickButton, getVisibleText, openApp, waitForContent} from './support/interactions';
 import {buildRoutePath, openPath, readRoutesOfRole, readRouteTable} from './support/routes';
+import {stopApp} from './support/stopApp';
 import {test} from './support/test';
 
 const FAILURE_TITLE_PATTERN = /^(Something went wrong|This could not be opened)$/;
@@ -41,6 +42,7 @@ for (const role of ROLES) {
         await openApp(page, business.accountsByRole[role], path);
         await expectScreen(page, path, route.pageTitle);
 
+        await stopApp(page);
         await page.reload();
         await expectScreen(page, path, route.pageTitle);
 

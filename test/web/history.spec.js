@@ -2,6 +2,7 @@ import {expect} from '@playwright/test';
 import {createScenario, createSentCase} from '../support/fixtures';
 import {clickButton, clickControl, fillFields, getControl, openApp} from './support/interactions';
 import {openPhotosStep} from './support/prescriptionForm';
+import {stopApp} from './support/stopApp';
 import {test} from './support/test';
 import {VIEWPORTS} from './support/viewports';
 
@@ -73,6 +74,7 @@ test('Back and Forward work after a reload', async ({page}) => {
   const lastEntry = [`/patients/${scenario.patient.id}`, 'Patient history'];
   await expectEntry(page, lastEntry);
 
+  await stopApp(page);
   await page.reload();
 
   await expectHistory(page, [['/', 'Home'], ['/patients', 'Patients'], lastEntry]);

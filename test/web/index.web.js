@@ -1,5 +1,5 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
-import {disableNetwork} from 'firebase/firestore';
+import {doc, getDocFromServer} from 'firebase/firestore';
 import {getStoredMode} from '../../dev/controls/storedModes';
 import {createDevServices} from '../../dev/createDevServices';
 import {ROLES} from '../../functions/domain/roles';
@@ -24,7 +24,10 @@ window.loadRouteTable = async () => {
 const storage = createAsyncStorage('cuspline-test');
 const services = createDevServices({project: TEST_PROJECT, storage, getMode: getStoredMode});
 
-// The emulator keeps the listeners of a channel that was never closed, and runs their queries again on every write.
-addEventListener('pagehide', () => disableNetwork(services.firebase.firestore));
+const appRoot = startWebApp(services);
 
-startWebApp(services);
+window.stopApp = async () => {
+  appRoot.unmount();
+  // This read follows the unsubscriptions on one stream, so its refusal shows that the emulator has received them.
+  await Promise.allSettled([getDocFromServer(doc(services.firebase.firestore, 'users/nobody'))]);
+};

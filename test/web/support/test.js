@@ -1,4 +1,5 @@
 import {test as baseTest, expect} from '@playwright/test';
+import {stopApp} from './stopApp';
 
 // Chromium reports this code only while the network is cut.
 const OFFLINE_REQUEST_ERROR = 'Failed to load resource: net::ERR_INTERNET_DISCONNECTED';
@@ -12,11 +13,6 @@ function recordErrors(context, browserErrors) {
   });
 }
 
-/** Closing a context dispatches no pagehide event, on which the test entry closes its Firestore channel. */
-function unloadPages(context) {
-  return Promise.all(context.pages().map(page => page.goto('about:blank')));
-}
-
 /** A test that fails on any console error or uncaught exception. secondPage is in a second browser profile. */
 export const test = baseTest.extend({
   browserErrors: async ({browserName}, provideFixture) => {
@@ -27,13 +23,13 @@ export const test = baseTest.extend({
   context: async ({context, browserErrors}, provideFixture) => {
     recordErrors(context, browserErrors);
     await provideFixture(context);
-    await unloadPages(context);
+    await Promise.all(context.pages().map(stopApp));
   },
   secondPage: async ({browser, browserErrors}, provideFixture) => {
     const context = await browser.newContext();
     recordErrors(context, browserErrors);
     await provideFixture(await context.newPage());
-    await unloadPages(context);
+    await Promise.all(context.pages().map(stopApp));
     await context.close();
   },
 });
