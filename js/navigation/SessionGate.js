@@ -1,5 +1,5 @@
 import {signedOutRoutes} from '../account/accountRoutes';
-import {useIdentity} from '../account/session/SessionProvider';
+import {useConfirmedOrgId, useIdentity} from '../account/session/SessionProvider';
 import {useSharedFileCleanup} from '../account/session/useSharedFileCleanup';
 import {QueryProvider} from '../services/queries/QueryProvider';
 import {SplashScreen} from '../ui/screen/SplashScreen';
@@ -9,7 +9,7 @@ import {SignedInApp} from './SignedInApp';
 
 export function SessionGate() {
   const identity = useIdentity();
-  const pendingLinkPath = usePendingLinkPath(identity?.orgId);
+  const pendingLinkPath = usePendingLinkPath(useConfirmedOrgId());
   useSharedFileCleanup(identity);
   if (identity === undefined) {
     return <SplashScreen />;

@@ -22,6 +22,11 @@ export function useIdentity() {
   return useStore(useSessionStore(), ({identity, isRegistering}) => (isRegistering ? null : identity));
 }
 
+/** Ignores the stored identity, whose session may have ended since the app last ran. */
+export function useConfirmedOrgId() {
+  return useStore(useSessionStore(), ({identity, isConfirmed}) => (isConfirmed ? identity?.orgId : undefined));
+}
+
 export function useIsDeletingAccount() {
   return useStore(useSessionStore(), state => state.isDeleting);
 }

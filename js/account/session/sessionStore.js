@@ -7,11 +7,11 @@ import {shallow} from 'zustand/shallow';
  * identity is {userId, email, role, orgId}, null when signed out, and undefined until it is known. It is persisted
  * because Firebase Auth waits for a network request before it reports a stored user. isRegistering keeps the
  * signed-out screens mounted between creating a login and receiving its claims. isDeleting hides the account
- * states through which a deletion passes.
+ * states through which a deletion passes. isConfirmed is true once Firebase Auth has reported the identity.
  */
 export function createSessionStore(storage) {
   return createStore(
-    persist(() => ({identity: undefined, isRegistering: false, isDeleting: false}), {
+    persist(() => ({identity: undefined, isConfirmed: false, isRegistering: false, isDeleting: false}), {
       name: 'session',
       version: 1,
       storage: createJSONStorage(() => storage),
@@ -37,8 +37,11 @@ async function readIdentity(user, storedIdentity) {
 export function subscribeToAuthState(sessionStore, {auth}) {
   return onIdTokenChanged(auth, async user => {
     const identity = user && (await readIdentity(user, sessionStore.getState().identity));
-    if (auth.currentUser?.uid === user?.uid && !shallow(identity, sessionStore.getState().identity)) {
-      sessionStore.setState({identity});
+    if (auth.currentUser?.uid === user?.uid) {
+      sessionStore.setState(state => ({
+        identity: shallow(identity, state.identity) ? state.identity : identity,
+        isConfirmed: true,
+      }));
     }
   });
 }
