@@ -10,7 +10,6 @@ import {createUseStyles} from '../theme/createUseStyles';
 import {MIN_TOUCH_SIZE} from '../theme/metrics';
 import {TYPOGRAPHY} from '../theme/typography';
 import {FieldError} from '../ui/forms/FieldError';
-import {useDiscardGuard} from '../ui/forms/useDiscardGuard';
 import {IconButton} from '../ui/IconButton';
 import {Row} from '../ui/Layout';
 import {ComposerAttachments} from './ComposerAttachments';
@@ -23,17 +22,13 @@ export function Composer({caseId, onSent}) {
   const {isReadOnly} = useAccount();
   const isFocused = useIsFocused();
   const [areSourcesShown, setAreSourcesShown] = useState(false);
-  const {text, setText, validationCode, photos, photoImport, removePhoto, canSend, submitMessage} = useComposer(
-    caseId,
-    () => {
+  const {text, setText, validationCode, attachments, photoImport, removeAttachment, canSend, submitMessage} =
+    useComposer(caseId, () => {
       setAreSourcesShown(false);
       onSent();
-    },
-  );
+    });
   const {isDragging} = usePhotoDropZone({isEnabled: isFocused && !isReadOnly, onDrop: photoImport.importPhotos});
-  // Unsent text is stored, but attached photos are temporary files.
-  const {discardSheet} = useDiscardGuard(photos.length > 0 || photoImport.isProcessing, strings.chat.discardPhotos);
-  const placeholder = photos.length > 0 ? strings.chat.caption : strings.chat.message;
+  const placeholder = attachments.length > 0 ? strings.chat.caption : strings.chat.message;
 
   function toggleSources() {
     Keyboard.dismiss();
@@ -43,10 +38,10 @@ export function Composer({caseId, onSent}) {
   return (
     <>
       <ComposerAttachments
-        photos={photos}
+        attachments={attachments}
         photoImport={photoImport}
         areSourcesShown={areSourcesShown && !isReadOnly}
-        onRemove={removePhoto}
+        onRemove={removeAttachment}
       />
       <Row style={styles.row}>
         <IconButton
@@ -81,7 +76,6 @@ export function Composer({caseId, onSent}) {
         />
       </Row>
       <FieldError validationCode={validationCode} />
-      {discardSheet}
     </>
   );
 }

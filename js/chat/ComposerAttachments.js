@@ -1,4 +1,6 @@
+import {useQuery} from '@tanstack/react-query';
 import {Image, ScrollView, StyleSheet, View} from 'react-native';
+import {useOutbox} from '../outbox/OutboxProvider';
 import {PhotoImportProgress} from '../photos/PhotoImportProgress';
 import {PhotoSourceButtons} from '../photos/PhotoSourceButtons';
 import {RemovePhotoButton} from '../photos/RemovePhotoButton';
@@ -6,17 +8,26 @@ import {useStrings} from '../strings/LocalizationProvider';
 import {RADII} from '../theme/metrics';
 import {Notice} from '../ui/Notice';
 
+function AttachmentPreview({attachment}) {
+  const {getAttachmentThumbnailUri} = useOutbox();
+  const {data: uri} = useQuery({
+    queryKey: ['attachmentUri', attachment.fileId],
+    queryFn: () => getAttachmentThumbnailUri(attachment),
+  });
+  return <Image source={uri && {uri}} accessibilityIgnoresInvertColors style={styles.preview} />;
+}
+
 /** The photos of the next message. The sources are inline, because iOS cannot present a picker over a closing modal. */
-export function ComposerAttachments({photos, photoImport, areSourcesShown, onRemove}) {
+export function ComposerAttachments({attachments, photoImport, areSourcesShown, onRemove}) {
   const strings = useStrings();
   return (
     <>
-      {photos.length > 0 && (
+      {attachments.length > 0 && (
         <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.previews}>
-          {photos.map((photo, index) => (
-            <View key={photo.uri}>
-              <Image source={{uri: photo.thumbnailUri}} accessibilityIgnoresInvertColors style={styles.preview} />
-              <RemovePhotoButton photoNumber={index + 1} onPress={() => onRemove(photo)} />
+          {attachments.map((attachment, index) => (
+            <View key={attachment.fileId}>
+              <AttachmentPreview attachment={attachment} />
+              <RemovePhotoButton photoNumber={index + 1} onPress={() => onRemove(attachment)} />
             </View>
           ))}
         </ScrollView>

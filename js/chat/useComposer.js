@@ -1,59 +1,40 @@
-import {useEffect, useState} from 'react';
-import {createStore, useStore} from 'zustand';
 import {buildOptionalTextSchema} from '../../functions/domain/fields';
 import {MAX_MESSAGE_LENGTH} from '../../functions/domain/limits';
 import {useAccount} from '../account/AccountProvider';
 import {useOutbox} from '../outbox/OutboxProvider';
-import {deleteProcessedPhoto} from '../photos/processPhoto';
+import {useAttachments} from '../outbox/useQueuedWork';
 import {usePhotoImport} from '../photos/usePhotoImport';
 import {useAction} from '../ui/useAction';
 import {useUnsentText} from './useUnsentText';
 
 const textSchema = buildOptionalTextSchema(MAX_MESSAGE_LENGTH);
 
-/** Holds the processed photos of the next message, and deletes their temporary files when they are dropped. */
-function useAttachedPhotos() {
-  // A store, because an import reads the count before React has rendered the previous photo.
-  const [store] = useState(() => createStore(() => ({photos: []})));
-  const photoImport = usePhotoImport({
-    getPhotoCount: () => store.getState().photos.length,
-    onProcessed: photo => store.setState(({photos}) => ({photos: [...photos, photo]})),
-  });
-
-  useEffect(() => () => store.getState().photos.forEach(deleteProcessedPhoto), [store]);
-
-  function removePhoto(removedPhoto) {
-    store.setState(({photos}) => ({photos: photos.filter(photo => photo !== removedPhoto)}));
-    deleteProcessedPhoto(removedPhoto);
-  }
-
-  return {photos: useStore(store).photos, photoImport, removePhoto};
-}
-
 /** A composer's state. submitMessage queues one message per photo, with the text as the first one's caption. */
 export function useComposer(caseId, onSent) {
   const {isReadOnly} = useAccount();
-  const {sendMessage} = useOutbox();
+  const {attachPhoto, countAttachments, detachPhoto, sendMessage} = useOutbox();
   const [text, setText] = useUnsentText(caseId);
-  const {photos, photoImport, removePhoto} = useAttachedPhotos();
+  const attachments = useAttachments(caseId);
+  const photoImport = usePhotoImport({
+    getPhotoCount: () => countAttachments(caseId),
+    onProcessed: photo => attachPhoto(caseId, photo),
+  });
+  const detachAction = useAction((services, attachment) => detachPhoto(attachment), {requiresNetwork: false});
   const {data: trimmedText, error} = textSchema.safeParse(text);
-  const canSend = !isReadOnly && !error && !photoImport.isProcessing && (trimmedText !== '' || photos.length > 0);
+  const canSend = !isReadOnly && !error && !photoImport.isProcessing && (trimmedText !== '' || attachments.length > 0);
 
-  async function queueMessage(messageText, photo) {
-    await sendMessage({caseId, text: messageText, photo});
+  async function queueMessage(messageText, attachment) {
+    await sendMessage({caseId, text: messageText, attachment});
     // Keeps whatever was typed while the message was being stored.
     setText(currentText =>
       currentText?.startsWith(messageText) ? currentText.slice(messageText.length) : currentText,
     );
-    if (photo) {
-      removePhoto(photo);
-    }
   }
 
   async function queueMessages() {
-    await queueMessage(text, photos[0]);
-    for (const photo of photos.slice(1)) {
-      await queueMessage('', photo);
+    await queueMessage(text, attachments[0]);
+    for (const attachment of attachments.slice(1)) {
+      await queueMessage('', attachment);
     }
     photoImport.queue.getState().clearErrors();
   }
@@ -64,9 +45,9 @@ export function useComposer(caseId, onSent) {
     text,
     setText,
     validationCode: error?.issues[0].message,
-    photos,
+    attachments,
     photoImport,
-    removePhoto,
+    removeAttachment: detachAction.run,
     canSend,
     submitMessage: () => canSend && sendAction.run(),
   };

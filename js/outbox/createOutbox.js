@@ -1,10 +1,6 @@
 import {onAuthStateChanged} from 'firebase/auth';
-import {
-  createDraftOperations,
-  createMessageOperations,
-  createPatientOperations,
-  createPhotoOperations,
-} from './operations';
+import {createMessageOperations} from './messageOperations';
+import {createDraftOperations, createPatientOperations, createPhotoOperations} from './operations';
 import {createOutboxSession} from './outboxSession';
 import {createQueueRunner} from './queueRunner';
 import {drainEntries, hasNewEntry} from './replay/drainEntries';
@@ -12,7 +8,7 @@ import {scheduleExpiry} from './state/confirmedEntries';
 import {createOutboxStore} from './state/outboxStore';
 import {releaseRefusedPhotos} from './state/uploads';
 import {drainUploads, hasNewUploadWork} from './uploads/drainUploads';
-import {deleteOrphanedFiles, deleteReleasedFiles} from './uploads/photoFiles';
+import {deleteOrphanedFiles, deleteReleasedFiles, getQueueFileNames} from './uploads/photoFiles';
 import {setUploadError} from './uploads/uploadErrors';
 
 /** Creates the outbox of user. It replays after load(), start() and setConditions({isPaused: false}). */
@@ -30,7 +26,7 @@ export function createOutbox({services, localFiles, user}) {
     if (hasNewUploadWork(state, previousState)) {
       uploadRunner.requestRun();
     }
-    deleteReleasedFiles(localFiles, previousState.queue.uploads, state.queue.uploads);
+    deleteReleasedFiles(localFiles, previousState.queue, state.queue);
   });
 
   // If storage is full, the photos stay failed until the next retry.
@@ -71,8 +67,7 @@ export function createOutbox({services, localFiles, user}) {
     },
 
     async load() {
-      const {uploads} = await store.loadQueue();
-      await deleteOrphanedFiles(localFiles, uploads);
+      await deleteOrphanedFiles(localFiles, getQueueFileNames(await store.loadQueue()));
     },
 
     /** Returns the function that stops the replay. Operations still store their work afterwards. */

@@ -1,17 +1,14 @@
-import {getPhotoPath} from '../../functions/domain/photoPaths';
 import {getPatientSearchPrefixes} from '../../functions/domain/search';
 import {generateId} from '../utilities/generateId';
 import {normalizeDraft} from './drafts';
-import {appendEntry, buildEntry, findEntry} from './state/entries';
-import {appendUpload, buildDraftPhoto, enqueuePhoto, enqueuePhotoCopy} from './state/uploads';
+import {buildEntry, findEntry} from './state/entries';
+import {buildDraftPhoto, enqueuePhoto, enqueuePhotoCopy} from './state/uploads';
 import {
   enqueueDocumentWrite,
   enqueueDraftDeletion,
   enqueueDraftSave,
   enqueuePhotoRemoval,
   enqueueSend,
-  removeUnsentMessage,
-  requeueRefusedMessage,
   revertSendToDraft,
 } from './state/userUpdates';
 import {getUploadFiles, storePhotoFiles} from './uploads/photoFiles';
@@ -103,46 +100,6 @@ export function createPhotoOperations({store, session, localFiles}) {
         return null;
       }
       return file.sourcePath ? session.getMediaStore().getUrl(file.sourcePath) : localFiles.getFileUri(file.fileName);
-    },
-  };
-}
-
-function buildMessageEntry({caseId, text, photo}) {
-  const messageId = generateId();
-  const photoPath = photo ? getPhotoPath(caseId, messageId) : null;
-  const message = {
-    caseId,
-    text: text?.trim() || null,
-    photoPath,
-    photoWidth: photo?.width ?? null,
-    photoHeight: photo?.height ?? null,
-  };
-  return buildEntry('sendMessage', messageId, {message, storagePaths: photo ? [photoPath] : []});
-}
-
-export function createMessageOperations({store, localFiles}, retryUpload) {
-  return {
-    async sendMessage(input) {
-      const entry = buildMessageEntry(input);
-      if (input.photo) {
-        await storePhotoFiles(localFiles, input.photo, source =>
-          store.updateQueue(queue => appendUpload(queue, entry, source)),
-        );
-      } else {
-        await store.updateQueue(queue => appendEntry(queue, entry));
-      }
-    },
-
-    async retryMessage(messageId) {
-      await store.updateQueue(queue => requeueRefusedMessage(queue, messageId));
-      const upload = store.getQueue().uploads.find(({entry}) => entry.documentId === messageId);
-      if (upload) {
-        retryUpload(upload.storagePath);
-      }
-    },
-
-    async deleteMessage(messageId) {
-      await store.updateQueue(queue => removeUnsentMessage(queue, messageId));
     },
   };
 }

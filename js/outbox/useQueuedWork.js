@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 import {buildMessageFields} from './buildMessageFields';
 import {useOutboxContext, useOutboxState} from './OutboxProvider';
 import {buildSync} from './overlay';
+import {getAttachments} from './state/attachments';
 import {hasEntry} from './state/entries';
 import {findUpload, getRefusedPhotoEntries} from './state/uploads';
 import {isUploadFailure, isUploadRefusal} from './uploads/uploadErrors';
@@ -34,6 +35,10 @@ export function useQueuedMessages(caseId) {
         .sort((first, second) => first.sentAt - second.sentAt),
     [user, entries, refusals],
   );
+}
+
+export function useAttachments(caseId) {
+  return useOutboxState(({queue}) => getAttachments(queue, caseId));
 }
 
 /** Returns {state: 'pending' | 'failed', errorCode} while this device holds the photo at storagePath, or null. */

@@ -4,10 +4,10 @@ import {MAX_PHOTO_COUNT} from '../../functions/domain/limits';
 import {openCamera, openGallery} from '../../src/components/PhotoPicker';
 import {AppError} from '../services/AppError';
 import {createImportQueue, selectIsProcessing} from './importQueue';
-import {deleteTemporaryImages, processPhoto} from './processPhoto';
+import {deleteProcessedPhoto, deleteTemporaryImages, processPhoto} from './processPhoto';
 import {usePhotoPicker} from './usePhotoPicker';
 
-/** Takes, picks or receives photos, and passes the temporary files of each to onProcessed, which then owns them. */
+/** Takes, picks or receives photos, and passes the temporary files of each to onProcessed, which copies them. */
 export function usePhotoImport(callbacks) {
   const [queue] = useState(createImportQueue);
   const isProcessing = useStore(queue, selectIsProcessing);
@@ -31,7 +31,7 @@ export function usePhotoImport(callbacks) {
     try {
       getRemainingCountOrThrow();
       const processedPhoto = await processPhoto(sourceUri);
-      await callbacksRef.current.onProcessed(processedPhoto);
+      await callbacksRef.current.onProcessed(processedPhoto).finally(() => deleteProcessedPhoto(processedPhoto));
     } finally {
       await deleteTemporaryImages([sourceUri]);
     }

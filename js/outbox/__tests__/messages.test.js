@@ -44,7 +44,8 @@ it('uses the name that the sender has on delivery', async () => {
 });
 
 it('delivers a photo without text', async () => {
-  await device.sendMessage({caseId, text: ' ', photo: await createPickedPhoto('die')});
+  const attachment = await device.attachPhoto(caseId, await createPickedPhoto('die'));
+  await device.sendMessage({caseId, text: ' ', attachment});
 
   await reconnectAndDrain(device);
 
@@ -55,7 +56,8 @@ it('delivers a photo without text', async () => {
 
 it('delivers text while an earlier photo cannot be uploaded', async () => {
   device.services.modes.media = 'failing';
-  await device.sendMessage({caseId, photo: await createPickedPhoto()});
+  const attachment = await device.attachPhoto(caseId, await createPickedPhoto());
+  await device.sendMessage({caseId, attachment});
   await device.sendMessage({caseId, text: 'Photo follows'});
 
   device.setIsOnline(true);
@@ -65,7 +67,8 @@ it('delivers text while an earlier photo cannot be uploaded', async () => {
 });
 
 it('deletes a photo message that waits for its upload', async () => {
-  await device.sendMessage({caseId, photo: await createPickedPhoto()});
+  const attachment = await device.attachPhoto(caseId, await createPickedPhoto());
+  await device.sendMessage({caseId, attachment});
 
   await device.deleteMessage(device.store.getQueue().uploads[0].entry.documentId);
   await reconnectAndDrain(device);

@@ -149,7 +149,8 @@ it('does not count a message whose photo was refused', async () => {
   const useThreadState = caseId => ({messages: useQueuedMessages(caseId), unsentCount: useUnsentCount()});
   const probe = await renderLoadedProbe(useThreadState, {input: 'case-1'});
 
-  await probe.sendMessage({caseId: 'case-1', photo: await createPickedPhoto()});
+  const attachment = await probe.attachPhoto('case-1', await createPickedPhoto());
+  await probe.sendMessage({caseId: 'case-1', attachment});
 
   await waitForValue(probe, {messages: [{sync: {state: 'refused'}}], unsentCount: 0});
 });

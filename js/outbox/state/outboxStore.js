@@ -4,7 +4,7 @@ import {AppError} from '../../services/AppError';
 import {CASE_ENTRY_TYPES, PATIENT_ENTRY_TYPES} from './entries';
 
 const FORMAT_VERSION = 1;
-const EMPTY_QUEUE = {version: FORMAT_VERSION, entries: [], uploads: [], removals: [], notices: []};
+const EMPTY_QUEUE = {version: FORMAT_VERSION, entries: [], uploads: [], attachments: [], removals: [], notices: []};
 
 const entrySchema = z.looseObject({
   id: z.string(),
@@ -17,6 +17,7 @@ const queueSchema = z.object({
   version: z.literal(FORMAT_VERSION),
   entries: z.array(entrySchema),
   uploads: z.array(z.looseObject({storagePath: z.string(), fileId: z.string(), entry: entrySchema})),
+  attachments: z.array(z.looseObject({fileId: z.string(), caseId: z.string()})),
   removals: z.array(z.string()),
   notices: z.array(z.looseObject({documentId: z.string()})),
 });

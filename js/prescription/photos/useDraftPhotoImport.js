@@ -1,7 +1,6 @@
 import {useEffect, useRef} from 'react';
 import {upsertPhoto} from '../../outbox/drafts';
 import {useOutbox} from '../../outbox/OutboxProvider';
-import {deleteProcessedPhoto} from '../../photos/processPhoto';
 import {usePhotoImport} from '../../photos/usePhotoImport';
 
 /** Imports photos into draft. The next import checks the limit before a render has passed in the previous photo. */
@@ -14,12 +13,8 @@ export function useDraftPhotoImport({id: caseId, draftPhotos}) {
   }, [draftPhotos]);
 
   async function storePhoto(processedPhoto) {
-    try {
-      const photo = await addPhoto(caseId, processedPhoto);
-      photosRef.current = upsertPhoto(photosRef.current, photo);
-    } finally {
-      await deleteProcessedPhoto(processedPhoto);
-    }
+    const photo = await addPhoto(caseId, processedPhoto);
+    photosRef.current = upsertPhoto(photosRef.current, photo);
   }
 
   return usePhotoImport({getPhotoCount: () => photosRef.current.length, onProcessed: storePhoto});

@@ -26,10 +26,6 @@ export const chat = {
     read: 'Read',
   },
   refusal: 'This chat did not accept the message.',
-  discardPhotos: {
-    title: 'Discard the attached photos?',
-    message: 'They have not been sent. Your text is kept.',
-  },
   confirmDelete: 'Delete message',
   deleteTitle: 'Delete this message?',
   deleteMessage: 'It has not been sent, and will be removed from this device.',

@@ -26,10 +26,6 @@ export const chat = {
     read: 'Leído',
   },
   refusal: 'Este chat no aceptó el mensaje.',
-  discardPhotos: {
-    title: '¿Descartar las fotos adjuntas?',
-    message: 'No se han enviado. Su texto se conserva.',
-  },
   confirmDelete: 'Eliminar mensaje',
   deleteTitle: '¿Eliminar este mensaje?',
   deleteMessage: 'No se ha enviado y se eliminará de este dispositivo.',

@@ -26,10 +26,6 @@ export const chat = {
     read: 'Lu',
   },
   refusal: 'Cette discussion n’a pas accepté le message.',
-  discardPhotos: {
-    title: 'Abandonner les photos jointes ?',
-    message: 'Elles n’ont pas été envoyées. Votre texte est conservé.',
-  },
   confirmDelete: 'Supprimer le message',
   deleteTitle: 'Supprimer ce message ?',
   deleteMessage: 'Il n’a pas été envoyé et sera supprimé de cet appareil.',

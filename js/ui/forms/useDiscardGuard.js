@@ -8,7 +8,7 @@ import {closeFocusedScreen} from '../screen/closeFocusedScreen';
  * Asks before any back action removes a screen whose form isDirty. The screen renders discardSheet, and calls
  * closeScreen to leave without the question once its input is saved.
  */
-export function useDiscardGuard(isDirty, {title, message} = {}) {
+export function useDiscardGuard(isDirty) {
   const navigation = useNavigation();
   const strings = useStrings();
   const isSavedRef = useRef(false);
@@ -29,8 +29,8 @@ export function useDiscardGuard(isDirty, {title, message} = {}) {
 
   const discardSheet = blockedAction && (
     <ConfirmSheet
-      title={title ?? strings.common.discardTitle}
-      message={message ?? strings.common.discardMessage}
+      title={strings.common.discardTitle}
+      message={strings.common.discardMessage}
       confirmLabel={strings.common.discard}
       cancelLabel={strings.common.keepEditing}
       onConfirm={() => {

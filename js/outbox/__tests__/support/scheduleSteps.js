@@ -80,7 +80,8 @@ export const USER_STEPS = {
   },
 
   async sendPhotoMessage({device, model}, {label}) {
-    await device.sendMessage({caseId: model.chatCaseId, text: label, photo: await createPickedPhoto(label)});
+    const attachment = await device.attachPhoto(model.chatCaseId, await createPickedPhoto(label));
+    await device.sendMessage({caseId: model.chatCaseId, text: label, attachment});
     model.photoMessages.push(label);
   },
 };
