@@ -5,7 +5,6 @@ import {getLaunchOptions} from '../../test/web/support/chromium.js';
 import {DEV_PROJECT, ROOT_DIRECTORY} from '../devProject.mjs';
 import {captureViews} from './captureViews.mjs';
 import {loadStrings} from './loadStrings.mjs';
-import {goOffline} from './network.mjs';
 import {parseOptions} from './parseOptions.mjs';
 import {selectFlows} from './selectFlows.mjs';
 import {createSessionOpener} from './sessions.mjs';
@@ -46,11 +45,6 @@ function captureFlows(flows, openSession, captureOptions) {
     for (const flow of flows.filter(candidate => candidate.email === email)) {
       const page = await openSession(email);
       await captureFlow(page, flow, captureOptions);
-      if (email) {
-        await goOffline(page).catch(error =>
-          console.warn(`The Firestore channel of ${email} stayed open: ${error.message}`),
-        );
-      }
       await page.context().close();
     }
   }

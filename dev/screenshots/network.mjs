@@ -4,10 +4,6 @@ const TRANSACTION_COMMIT_PATH = '**/documents:commit*';
 
 function leavePending() {}
 
-function isChannelTermination(request) {
-  return request.url().includes('TYPE=terminate');
-}
-
 /** Keeps every write from reaching the emulators, so that a run leaves their data as it was. */
 export async function blockWrites(context) {
   await context.route(`${FIRESTORE_PATH}/Write/**`, leavePending);
@@ -26,24 +22,12 @@ export function acknowledgeTransactions(page) {
 }
 
 export async function suspendReads(page) {
-  await page.route(`${FIRESTORE_PATH}/Listen/**`, route => isChannelTermination(route.request()) && route.continue());
+  await page.route(`${FIRESTORE_PATH}/Listen/**`, leavePending);
   await page.route(`${FUNCTIONS_PATH}/**`, leavePending);
 }
 
-/**
- * Reports a lost connection without cutting the network, so that Firestore can close its channel. The emulator
- * otherwise keeps the page's listeners, and runs them again on every commit.
- */
-export async function goOffline(page) {
-  if (await page.evaluate(() => navigator.onLine)) {
-    await Promise.all([
-      page.waitForResponse(response => isChannelTermination(response.request())),
-      page.evaluate(() => {
-        Object.defineProperty(navigator, 'onLine', {value: false});
-        navigator.connection.dispatchEvent(new Event('change'));
-      }),
-    ]);
-  }
+export function goOffline(page) {
+  return page.context().setOffline(true);
 }
 
 /** Returns a step that answers callableName with the refusal details {errorCode, fieldErrors}. */
