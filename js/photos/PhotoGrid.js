@@ -1,46 +1,12 @@
-import {memo, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {useStrings} from '../strings/LocalizationProvider';
-import {Column} from '../ui/Layout';
-import {PhotoThumbnail} from './PhotoThumbnail';
-import {PhotoViewer} from './PhotoViewer';
-import {RemovePhotoButton} from './RemovePhotoButton';
-import {UnconnectedStorageNotice} from './UnconnectedStorageNotice';
+import {memo} from 'react';
+import {PhotoViewerProvider} from './PhotoViewerProvider';
+import {ThumbnailGrid} from './ThumbnailGrid';
 
-// At exactly 100%, rounding can wrap a row's last cell.
-const ROW_WIDTH_PERCENT = 99.99;
-
-/** Thumbnails that open the viewer. onRemove(photoId), when given, adds a remove button to each. */
-export const PhotoGrid = memo(function PhotoGrid({photos, columnCount = 3, aspectRatio = 1, onRemove}) {
-  const strings = useStrings();
-  const [openPhotoId, setOpenPhotoId] = useState(null);
-  const openIndex = photos.findIndex(photo => photo.id === openPhotoId);
-
-  if (photos.length === 0) {
-    return null;
-  }
+/** A ThumbnailGrid with its own viewer. */
+export const PhotoGrid = memo(function PhotoGrid({photos, ...gridProps}) {
   return (
-    <Column gap={10}>
-      <View style={styles.grid}>
-        {photos.map((photo, index) => (
-          <View key={photo.id} style={[styles.cell, {width: `${ROW_WIDTH_PERCENT / columnCount}%`}]}>
-            <PhotoThumbnail
-              photo={photo}
-              label={strings.photos.photoOfTotal(index + 1, photos.length)}
-              aspectRatio={aspectRatio}
-              onOpen={() => setOpenPhotoId(photo.id)}
-            />
-            {onRemove && <RemovePhotoButton photoNumber={index + 1} onPress={() => onRemove(photo.id)} />}
-          </View>
-        ))}
-      </View>
-      <UnconnectedStorageNotice photo={photos[0]} />
-      {openIndex >= 0 && <PhotoViewer photos={photos} initialIndex={openIndex} onClose={() => setOpenPhotoId(null)} />}
-    </Column>
+    <PhotoViewerProvider photos={photos}>
+      <ThumbnailGrid photos={photos} {...gridProps} />
+    </PhotoViewerProvider>
   );
-});
-
-const styles = StyleSheet.create({
-  grid: {flexDirection: 'row', flexWrap: 'wrap', margin: -4},
-  cell: {maxWidth: 194, padding: 4},
 });

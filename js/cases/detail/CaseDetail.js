@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {PhotoViewerProvider} from '../../photos/PhotoViewerProvider';
 import {useIsWideLayout} from '../../theme/useIsWideLayout';
 import {Column} from '../../ui/Layout';
 import {useActionButtons} from './actions/useActionButtons';
@@ -22,7 +23,9 @@ export function CaseDetail({labCase}) {
       testID="case-detail-pane"
       isFlexible
       onLayout={({nativeEvent}) => setIsWidePane(nativeEvent.layout.width >= TWO_COLUMN_MIN_WIDTH)}>
-      <Layout labCase={labCase} queries={queries} actions={actions} onPrint={() => openSheet('print')} />
+      <PhotoViewerProvider photos={queries.photos.data}>
+        <Layout labCase={labCase} queries={queries} actions={actions} onPrint={() => openSheet('print')} />
+      </PhotoViewerProvider>
       {sheet}
     </Column>
   );

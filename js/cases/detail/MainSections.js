@@ -1,4 +1,4 @@
-import {PhotoGrid} from '../../photos/PhotoGrid';
+import {ThumbnailGrid} from '../../photos/ThumbnailGrid';
 import {combineQueries} from '../../services/queries/combineQueries';
 import {AmendmentBanner} from './amendments/AmendmentBanner';
 import {CaseLines} from './CaseLines';
@@ -17,7 +17,7 @@ export function MainSections({labCase, queries, heading}) {
       <SummaryCard labCase={labCase} organizations={[practice.data, lab.data]} heading={heading} />
       <RemakeLinks labCase={labCase} />
       <CaseLines labCase={labCase} casePrice={price?.data} />
-      {photos.data && <PhotoGrid photos={photos.data} aspectRatio={3 / 2} />}
+      {photos.data && <ThumbnailGrid photos={photos.data} aspectRatio={3 / 2} />}
       {statusEvents.data && amendments.data && (
         <Timeline labCase={labCase} statusEvents={statusEvents.data} amendments={amendments.data} />
       )}

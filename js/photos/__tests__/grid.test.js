@@ -95,6 +95,15 @@ describe('the viewer', () => {
     expect(await screen.findByText('1 of 2')).toBeVisible();
   });
 
+  it('stays on its photo when the case changes to two columns', async () => {
+    await pressButton('Previous photo');
+    await screen.findByText('1 of 2');
+
+    await fireEventAsync(screen.getByTestId('case-detail-pane'), 'layout', {nativeEvent: {layout: {width: 760}}});
+
+    expect(screen.getByText('1 of 2')).toBeVisible();
+  });
+
   it('closes on Android’s back button', async () => {
     await fireEventAsync(screen.UNSAFE_getByType(Modal), 'requestClose');
 
