@@ -45,6 +45,11 @@ export function createFormatters(locale, strings) {
     return isYesterday ? strings.common.yesterday : formatWithYearIfNeeded(date, 'date');
   }
 
+  /** Non-breaking spaces keep AM or PM on the line of its digits. */
+  function formatTime(date) {
+    return formatInStyle(date, 'time').replace(/\s/g, '\u00a0');
+  }
+
   function formatPrice(minorUnits, currency) {
     priceFormattersByCurrency[currency] ??= createPriceFormatter(currency, locale);
     return priceFormattersByCurrency[currency](minorUnits);
@@ -59,9 +64,9 @@ export function createFormatters(locale, strings) {
     formatMonth,
     formatMonthName: date => formatInStyle(date, 'monthName'),
     formatShortMonth: date => formatInStyle(date, 'shortMonth'),
-    formatTime: date => formatInStyle(date, 'time'),
+    formatTime,
     formatDay,
-    formatDayAndTime: date => `${formatDay(date)}, ${formatInStyle(date, 'time')}`,
+    formatDayAndTime: date => `${formatDay(date)}, ${formatTime(date)}`,
     formatNumber: (value, options) => value.toLocaleString(locale, options),
     formatPrice,
   };

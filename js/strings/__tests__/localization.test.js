@@ -33,6 +33,14 @@ describe('createLocalization', () => {
     expect(formatters.formatMonth('2021-01')).toBe('Janvier 2021');
   });
 
+  it('joins a time and its AM with a non-breaking space', () => {
+    setDeviceSettings({languageCode: 'en', countryCode: 'US'});
+
+    const {formatters} = createLocalization(null);
+
+    expect(formatters.formatTime(new Date(2021, 0, 18, 9, 5).getTime())).toBe('9:05\u00a0AM');
+  });
+
   it('adds the year to a short date of another year', () => {
     const {formatters} = createLocalization('en');
 

@@ -11,7 +11,7 @@ export function StackHeader({title, subtitle, children}) {
     <Row gap={4} style={styles.header}>
       <BackButton onPress={() => navigation.goBack()} />
       <Column isFlexible>
-        <Text role="heading" aria-level={1} variant="subtitle" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        <Text role="heading" aria-level={1} variant="subtitle" numberOfLines={2} maxFontSizeMultiplier={1.4}>
           {title}
         </Text>
         {Boolean(subtitle) && (
