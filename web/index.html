@@ -31,6 +31,13 @@
       input {
         text-overflow: ellipsis;
       }
+      /* The default style, auto, ignores a field's outline colour in the dark theme. */
+      input:focus-visible,
+      textarea:focus-visible {
+        outline-style: solid;
+        outline-width: 2px;
+        outline-offset: -2px;
+      }
     </style>
   </head>
   <body>

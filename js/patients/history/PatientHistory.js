@@ -2,6 +2,7 @@ import {CaseList} from '../../cases/CaseList';
 import {useNewPrescriptionAction} from '../../prescription/useNewPrescriptionAction';
 import {useIsOnline} from '../../services/ConnectivityProvider';
 import {useStrings} from '../../strings/LocalizationProvider';
+import {useIsWideLayout} from '../../theme/useIsWideLayout';
 import {EmptyState} from '../../ui/EmptyState';
 import {IdentityCard} from '../../ui/IdentityCard';
 import {Notice} from '../../ui/Notice';
@@ -19,11 +20,18 @@ export function PatientHistory({patient, isDeleted}) {
   const isOnline = useIsOnline();
   const {cases, pagedQuery, isPartial} = usePatientCases(patient);
   const newPrescriptionAction = useNewPrescriptionAction({patientId: patient.id});
+  const mainAction = !isDeleted && newPrescriptionAction;
+  // In the wide layout, the list beside this screen has the floating button.
+  const isWideLayout = useIsWideLayout();
   const hasListedCases = cases.length > 0;
 
   const listHeader = (
     <>
-      <IdentityCard name={patient.fullName} subtitle={formatPatientDetails(patient, strings)} />
+      <IdentityCard
+        name={patient.fullName}
+        subtitle={formatPatientDetails(patient, strings)}
+        action={isWideLayout && mainAction}
+      />
       {isDeleted && <Notice tone="neutral" icon="trash-can-outline" message={strings.patients.deleted} />}
       {!isDeleted && patient.sync && <PatientSyncNotice patient={patient} />}
       {hasListedCases && <SectionHeader title={strings.patients.cases} />}
@@ -45,7 +53,7 @@ export function PatientHistory({patient, isDeleted}) {
           {!isDeleted && <PatientActions patient={patient} hasCases={patient.hasCases || hasListedCases} />}
         </StackHeader>
       }
-      floatingAction={!isDeleted && newPrescriptionAction}>
+      floatingAction={!isWideLayout && mainAction}>
       <CaseList
         cases={cases}
         isPatientHidden
