@@ -5,6 +5,7 @@ import {startWebApp} from '../web/startWebApp';
 import {DevControlsPage} from './controls/DevControlsPage';
 import {getStoredMode} from './controls/storedModes';
 import {createDevServices} from './createDevServices';
+import {installStopApp} from './installStopApp';
 
 const project = {projectId: 'demo-cuspline', host: '127.0.0.1', emulators: firebaseConfig.emulators};
 const services = createDevServices({project, storage: createAsyncStorage('cuspline-dev'), getMode: getStoredMode});
@@ -14,5 +15,5 @@ if (location.pathname === '/dev') {
     <DevControlsPage firebase={services.firebase} project={project} />,
   );
 } else {
-  startWebApp(services);
+  installStopApp(startWebApp(services), services.firebase);
 }

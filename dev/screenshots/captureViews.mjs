@@ -14,7 +14,8 @@ async function waitUntilLoaded(page, loadingLabel) {
 }
 
 /** Saves the page's current state as outputDirectory/viewName/sceneName.png for each of viewNames. */
-export async function captureViews(page, {sceneName, isLoading, viewNames, viewSteps, outputDirectory, strings}) {
+export async function captureViews(page, options) {
+  const {sceneName, isLoading, isFullPage, viewNames, viewSteps, outputDirectory, strings} = options;
   await page.mouse.move(0, 0);
   await page.waitForTimeout(SCENE_SETTLE_MS);
   for (const viewName of viewNames) {
@@ -28,7 +29,7 @@ export async function captureViews(page, {sceneName, isLoading, viewNames, viewS
     for (const runStep of viewSteps) {
       await runStep(page);
     }
-    await page.screenshot({path: join(outputDirectory, viewName, `${sceneName}.png`)});
+    await page.screenshot({path: join(outputDirectory, viewName, `${sceneName}.png`), fullPage: isFullPage});
   }
   // The steps of the next scene expect the phone layout.
   await page.setViewportSize(VIEWS['phone-light'].viewport);

@@ -7,7 +7,7 @@ import {captureViews} from './captureViews.mjs';
 import {loadStrings} from './loadStrings.mjs';
 import {parseOptions} from './parseOptions.mjs';
 import {selectFlows} from './selectFlows.mjs';
-import {createSessionOpener} from './sessions.mjs';
+import {closeSession, createSessionOpener} from './sessions.mjs';
 
 const MAX_CONCURRENT_ACCOUNTS = 2;
 
@@ -22,7 +22,7 @@ function reportFailure(message) {
   process.exitCode = 1;
 }
 
-async function captureFlow(page, {scenes, isLoading}, captureOptions) {
+async function captureFlow(page, {scenes, isLoading, isFullPage}, captureOptions) {
   for (const {name, steps, isSelected} of scenes) {
     try {
       for (const runStep of steps) {
@@ -30,7 +30,7 @@ async function captureFlow(page, {scenes, isLoading}, captureOptions) {
       }
       const viewNames = isSelected ? captureOptions.viewNames : [];
       const viewSteps = steps.filter(step => step.isRepeatedPerView);
-      await captureViews(page, {...captureOptions, sceneName: name, isLoading, viewNames, viewSteps});
+      await captureViews(page, {...captureOptions, sceneName: name, isLoading, isFullPage, viewNames, viewSteps});
       console.log(`${isSelected ? 'Captured' : 'Skipped'} ${name}`);
     } catch (error) {
       reportFailure(`Failed ${name}: ${error.message}`);
@@ -45,7 +45,7 @@ function captureFlows(flows, openSession, captureOptions) {
     for (const flow of flows.filter(candidate => candidate.email === email)) {
       const page = await openSession(email);
       await captureFlow(page, flow, captureOptions);
-      await page.context().close();
+      await closeSession(page);
     }
   }
   const emails = new Set(flows.map(flow => flow.email));

@@ -1,6 +1,7 @@
 const FUNCTIONS_PATH = '**/us-central1';
 const FIRESTORE_PATH = '**/google.firestore.v1.Firestore';
 const TRANSACTION_COMMIT_PATH = '**/documents:commit*';
+const SIGNED_IN_CHUNK_PATH = '**/*AccountGate*.js';
 
 function leavePending() {}
 
@@ -26,8 +27,21 @@ export async function suspendReads(page) {
   await page.route(`${FUNCTIONS_PATH}/**`, leavePending);
 }
 
+export function suspendSignedInChunk(page) {
+  return page.route(SIGNED_IN_CHUNK_PATH, leavePending);
+}
+
+export function abortSignedInChunk(page) {
+  return page.route(SIGNED_IN_CHUNK_PATH, route => route.abort());
+}
+
 export function goOffline(page) {
   return page.context().setOffline(true);
+}
+
+/** Returns a step that answers callableName with result. */
+export function resolveCallable(callableName, result) {
+  return page => page.route(`${FUNCTIONS_PATH}/${callableName}`, route => route.fulfill({json: {result}}));
 }
 
 /** Returns a step that answers callableName with the refusal details {errorCode, fieldErrors}. */

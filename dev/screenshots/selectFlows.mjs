@@ -6,10 +6,12 @@ import {getHomeFlows} from './scenes/home.mjs';
 import {getLabFlows} from './scenes/lab.mjs';
 import {getPracticeFlows} from './scenes/practice.mjs';
 import {getPrescriptionFlows} from './scenes/prescription.mjs';
+import {getStartupFlows} from './scenes/startup.mjs';
 import {getSubscriptionFlows} from './scenes/subscription.mjs';
 
-// A flow is {email, isLoading, scenes}, and starts on the first screen of the account email. scenes maps each
-// picture's name to the steps that lead to it from the previous scene. isLoading captures skeletons without waiting.
+// A flow is {email, isLoading, isFullPage, scenes}, and starts on the first screen of the account email. scenes maps
+// each picture's name to the steps that lead to it from the previous scene. isLoading captures skeletons without
+// waiting, and isFullPage captures beyond the viewport.
 const FLOW_GETTERS = [
   getHomeFlows,
   getPrescriptionFlows,
@@ -18,6 +20,7 @@ const FLOW_GETTERS = [
   getPracticeFlows,
   getLabFlows,
   getAccountFlows,
+  getStartupFlows,
   getSubscriptionFlows,
   getExtremeFlows,
 ];

@@ -1,3 +1,4 @@
+import {stopApp} from '../../test/web/support/stopApp.js';
 import {LOGINS} from '../devProject.mjs';
 import {blockWrites} from './network.mjs';
 import {clickButton, fillField} from './steps.mjs';
@@ -33,13 +34,21 @@ export function createSessionOpener(browser, contextOptions, strings) {
       storageState,
     });
     context.setDefaultTimeout(STEP_TIMEOUT_MS);
+    context.setDefaultNavigationTimeout(STARTUP_TIMEOUT_MS);
     await blockWrites(context);
     const page = await context.newPage();
-    await page.goto('/', {timeout: STARTUP_TIMEOUT_MS});
+    await page.goto('/');
     await waitForNavigator(page);
     if (email && !storageState) {
       await signIn(page, email);
     }
     return page;
   };
+}
+
+export async function closeSession(page) {
+  // Suspended reads would hold back the unsubscriptions. The routes that block writes are the context's, and remain.
+  await page.unrouteAll({behavior: 'ignoreErrors'});
+  await stopApp(page);
+  await page.context().close();
 }

@@ -43,6 +43,10 @@ export function waitForText(text) {
   return page => findText(page, text).waitFor();
 }
 
+export function waitForRole(role) {
+  return page => page.getByRole(role).first().waitFor();
+}
+
 /** This step is repeated in each view, because a resize moves the text. */
 export function scrollToText(text) {
   const runStep = page =>
@@ -65,13 +69,4 @@ export function attachPhoto(buttonName) {
     const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), clickButton(buttonName)(page)]);
     await fileChooser.setFiles({name: 'shade.jpg', mimeType: 'image/jpeg', buffer: photo});
   };
-}
-
-/** A browser's file input has no permission to deny, so this makes it throw the phone's error code. */
-export function denyCamera(page) {
-  return page.evaluate(() => {
-    HTMLInputElement.prototype.click = () => {
-      throw Object.assign(new Error('The camera permission is denied'), {details: {errorCode: 'camera-denied'}});
-    };
-  });
 }

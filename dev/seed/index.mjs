@@ -1,4 +1,5 @@
 import {parseArgs} from 'node:util';
+import {getAuth} from 'firebase-admin/auth';
 import {getReference, readDocument} from '../../functions/common/documents.js';
 import {DEV_PROJECT, LOGINS} from '../devProject.mjs';
 import {buildDemoBusiness} from './demo/buildDemoBusiness.mjs';
@@ -21,6 +22,7 @@ if (!isSkipped) {
     const writeOptions = {projectId: DEV_PROJECT.projectId, password: LOGINS.password};
     await writeBusiness(business, writeOptions);
     await writeBusiness(EXTREME_BUSINESS, writeOptions);
+    await getAuth().createUser({email: 'unregistered@dentist.example', password: LOGINS.password});
     await getReference(COMPLETION_MARKER_PATH).set({completedAt: new Date()});
   });
 }

@@ -1,7 +1,7 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
-import {doc, getDocFromServer} from 'firebase/firestore';
 import {getStoredMode} from '../../dev/controls/storedModes';
 import {createDevServices} from '../../dev/createDevServices';
+import {installStopApp} from '../../dev/installStopApp';
 import {ROLES} from '../../functions/domain/roles';
 import {signedOutRoutes} from '../../js/account/accountRoutes';
 import {createLocalization} from '../../js/strings/localization';
@@ -24,10 +24,4 @@ window.loadRouteTable = async () => {
 const storage = createAsyncStorage('cuspline-test');
 const services = createDevServices({project: TEST_PROJECT, storage, getMode: getStoredMode});
 
-const appRoot = startWebApp(services);
-
-window.stopApp = async () => {
-  appRoot.unmount();
-  // This read follows the unsubscriptions on one stream, so its refusal shows that the emulator has received them.
-  await Promise.allSettled([getDocFromServer(doc(services.firebase.firestore, 'users/nobody'))]);
-};
+installStopApp(startWebApp(services), services.firebase);

@@ -1,15 +1,17 @@
+import {showPrintedPage} from '../browserSteps.mjs';
 import {goOffline, suspendReads} from '../network.mjs';
 import {clickButton, closeSheet, openScreen, scrollToText} from '../steps.mjs';
 import {EMAILS} from './emails.mjs';
 
-export function getCaseFlows({caseDetail, print}) {
+export function getCaseFlows({caseDetail, photos, print}) {
   return [
     {
       email: EMAILS.dentist,
       scenes: {
         'case-dentist-delayed': [openScreen('/cases/delayed-bridge')],
         'case-chart-and-notes': [scrollToText(caseDetail.notes)],
-        'case-print-sheet': [clickButton(print.action)],
+        'case-photo-viewer': [clickButton(photos.photoOfTotal(2, 3))],
+        'case-print-sheet': [closeSheet, clickButton(print.action)],
         'case-amend': [closeSheet, openScreen('/cases/delayed-bridge/lines/line-0')],
         'case-dentist-sent': [openScreen('/cases/sent-veneers')],
         'case-cancel-sheet': [clickButton(caseDetail.cancel.action)],
@@ -38,6 +40,17 @@ export function getCaseFlows({caseDetail, print}) {
         'case-owner-delayed': [openScreen('/cases/delayed-bridge')],
         'case-delay-sheet': [clickButton(caseDetail.delay.action)],
         'case-complete-sheet': [closeSheet, clickButton(caseDetail.complete.action)],
+      },
+    },
+    {
+      email: EMAILS.labOwner,
+      isFullPage: true,
+      scenes: {
+        'case-printed-page': [
+          openScreen('/cases/delayed-bridge'),
+          clickButton(print.action),
+          showPrintedPage(print.printOrSave),
+        ],
       },
     },
     {

@@ -12,4 +12,5 @@ export const EMAILS = {
   employee: 'ines@northlight.example',
   newEmployee: 'sam@northlight.example',
   removedEmployee: 'removed@northlight.example',
+  unregistered: 'unregistered@dentist.example',
 };

@@ -1,7 +1,7 @@
-import {clickButton, openScreen, scrollToText} from '../steps.mjs';
+import {clickButton, closeSheet, openScreen, scrollToText} from '../steps.mjs';
 import {EMAILS} from './emails.mjs';
 
-export function getExtremeFlows({caseDetail, prescription, revenue}) {
+export function getExtremeFlows({caseDetail, common, prescription, revenue}) {
   return [
     {
       email: EMAILS.extremeDentist,
@@ -15,6 +15,13 @@ export function getExtremeFlows({caseDetail, prescription, revenue}) {
         'prescription-review-extreme': [openScreen('/prescriptions/extreme-draft')],
         'prescription-restoration-extreme': [clickButton(prescription.editSection(prescription.restorations))],
         'prescription-split-sheet-extreme': [clickButton(prescription.splitLine)],
+        'prescription-templates-sheet-extreme': [closeSheet, clickButton(prescription.templates.manage)],
+        // The blocked deletion applies locally, but its confirmation stays open.
+        'prescription-templates-sheet-empty': [
+          clickButton(prescription.templates.delete('Full-mouth')),
+          clickButton(common.delete),
+          clickButton(common.cancel),
+        ],
       },
     },
     {

@@ -1,5 +1,5 @@
-import {goOffline, refuseCallable, suspendReads} from '../network.mjs';
-import {clickButton, clickRadio, closeSheet, openScreen} from '../steps.mjs';
+import {goOffline, refuseCallable, resolveCallable, suspendReads} from '../network.mjs';
+import {clickButton, clickRadio, closeSheet, openScreen, waitForRole} from '../steps.mjs';
 import {EMAILS} from './emails.mjs';
 
 export function getLabFlows({catalogue, common, employees, reports, revenue}) {
@@ -15,7 +15,12 @@ export function getLabFlows({catalogue, common, employees, reports, revenue}) {
         ],
         'catalogue-new-item-invalid': [closeSheet, openScreen('/catalogue/new'), clickButton(common.save)],
         'employees-list': [openScreen('/employees')],
-        'employees-revoke-sheet': [clickButton(employees.revoke)],
+        'employees-new-invite-sheet': [
+          resolveCallable('createInviteCode', {code: 'TEAM4N7H'}),
+          clickButton(employees.invite),
+          waitForRole('dialog'),
+        ],
+        'employees-revoke-sheet': [closeSheet, clickButton(employees.revoke)],
         'employee-detail': [closeSheet, openScreen('/employees/ines')],
         'employee-remove-sheet': [clickButton(employees.remove)],
         'employee-detail-empty': [closeSheet, openScreen('/employees/sam')],

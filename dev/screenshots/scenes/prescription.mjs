@@ -1,3 +1,4 @@
+import {denyCamera} from '../browserSteps.mjs';
 import {acknowledgeTransactions, goOffline, refuseCallable} from '../network.mjs';
 import {
   attachPhoto,
@@ -5,7 +6,6 @@ import {
   clickRadio,
   clickTooth,
   closeSheet,
-  denyCamera,
   fillSearch,
   openScreen,
   scrollToText,

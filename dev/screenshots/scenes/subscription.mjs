@@ -1,3 +1,4 @@
+import {suspendReads} from '../network.mjs';
 import {clickButton, openScreen} from '../steps.mjs';
 import {EMAILS} from './emails.mjs';
 
@@ -19,6 +20,12 @@ export function getSubscriptionFlows({subscription}) {
         'prescription-lapsed': [openScreen('/prescriptions/new-draft')],
         'profile-lapsed': [openScreen('/profile')],
       },
+    },
+    {
+      // Only an account that starts on the Paywall has not loaded Home yet.
+      email: EMAILS.lapsedDentist,
+      isLoading: true,
+      scenes: {'home-loading': [suspendReads, clickButton(subscription.continueReadOnly)]},
     },
     {
       email: EMAILS.lapsedLabOwner,

@@ -2,6 +2,7 @@ import {MAX_PHOTO_COUNT} from '../../../functions/domain/limits.js';
 import {getToothSpan} from '../../../functions/domain/teeth.js';
 import {buildCatalogue} from '../buildCatalogue.mjs';
 import {buildOwner} from '../buildOwner.mjs';
+import {buildTemplateDocument} from '../documents/templateDocument.mjs';
 import {drawBiteView} from '../illustrations/frontalViews.mjs';
 import {getDateInDays, getDaysAgo, getMinutesAgo} from '../relativeDates.mjs';
 import {buildEvent, buildPatient, buildUnreadMessage} from './planParts.mjs';
@@ -73,4 +74,7 @@ export const EXTREME_BUSINESS = {
     },
   ],
   draftPlans: [{...PLAN, caseId: 'extreme-draft', savedAt: getMinutesAgo(5)}],
+  extraDocuments: [
+    buildTemplateDocument(DENTIST, ITEM, {name: 'Full-mouth rehabilitation at an increased vertical dimension'}),
+  ],
 };
