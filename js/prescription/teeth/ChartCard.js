@@ -2,17 +2,19 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CHART_HEIGHT, CHART_WIDTH} from '../../teeth/chart/chartGeometry';
 import {ToothChart} from '../../teeth/ToothChart';
+import {useStackHeaderHeight} from '../../theme/useStackHeaderHeight';
 import {Card} from '../../ui/Card';
 
-/** The height of the step's header, toolbar and footer. */
-const STEP_FRAME_HEIGHT = 250;
+/** The height of the step's progress bar, toolbar and footer. */
+const STEP_FRAME_HEIGHT = 190;
 const MIN_CHART_WIDTH = 300;
 
 /** Fits both arches on the screen, unless the teeth would become too small to press. */
 export function ChartCard(chartProps) {
   const {height} = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const availableHeight = height - insets.top - insets.bottom - STEP_FRAME_HEIGHT;
+  const headerHeight = useStackHeaderHeight();
+  const availableHeight = height - insets.top - insets.bottom - headerHeight - STEP_FRAME_HEIGHT;
   const maxWidth = Math.max(MIN_CHART_WIDTH, (availableHeight * CHART_WIDTH) / CHART_HEIGHT);
   return (
     <Card style={styles.card}>

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
+import {useStackHeaderHeight} from '../../theme/useStackHeaderHeight';
 import {Column, Row} from '../Layout';
 import {Text} from '../Text';
 import {BackButton} from './BackButton';
@@ -7,8 +8,9 @@ import {BackButton} from './BackButton';
 /** The header of a pushed screen. children are trailing actions. */
 export function StackHeader({title, subtitle, children}) {
   const navigation = useNavigation();
+  const minHeight = useStackHeaderHeight();
   return (
-    <Row gap={4} style={styles.header}>
+    <Row gap={4} style={[styles.header, {minHeight}]}>
       <BackButton onPress={() => navigation.goBack()} />
       <Column isFlexible>
         <Text role="heading" aria-level={1} variant="subtitle" numberOfLines={2} maxFontSizeMultiplier={1.4}>
@@ -25,6 +27,4 @@ export function StackHeader({title, subtitle, children}) {
   );
 }
 
-const styles = StyleSheet.create({
-  header: {minHeight: 60, paddingVertical: 8},
-});
+const styles = StyleSheet.create({header: {paddingVertical: 8}});
