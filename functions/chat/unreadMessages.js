@@ -1,4 +1,3 @@
-import {getFirestore} from 'firebase-admin/firestore';
 import {buildQuery, countDocuments, getReference, readDocument} from '../common/documents.js';
 import {getOtherSide} from '../domain/roles.js';
 
@@ -9,13 +8,22 @@ export function buildUnreadQuery(caseId, readerSide) {
   return buildQuery(`cases/${caseId}/messages`, ['senderSide', '==', getOtherSide(readerSide)], ['readAt', '==', null]);
 }
 
-/** Derives unreadCounts[readerSide] from the messages, so repeated and reordered calls give the same result. */
-export function recomputeUnreadCount(caseId, readerSide) {
-  return getFirestore().runTransaction(async transaction => {
-    const labCase = await readDocument(`cases/${caseId}`, transaction);
-    const unreadCount = await countDocuments(buildUnreadQuery(caseId, readerSide).limit(MAX_UNREAD_COUNT), transaction);
-    if (labCase?.unreadCounts && labCase.unreadCounts[readerSide] !== unreadCount) {
-      transaction.update(getReference(`cases/${caseId}`), {[`unreadCounts.${readerSide}`]: unreadCount});
-    }
-  });
+/**
+ * Derives unreadCounts[readerSide] from the messages, so repeated and reordered calls give the same result. A
+ * transaction would lock the thread against the next message. Instead, each write is followed by another count, so the
+ * last of several concurrent writers corrects a stale value.
+ */
+export async function recomputeUnreadCount(caseId, readerSide) {
+  const unreadQuery = buildUnreadQuery(caseId, readerSide).limit(MAX_UNREAD_COUNT);
+  const labCase = await readDocument(`cases/${caseId}`);
+  if (!labCase?.unreadCounts) {
+    return;
+  }
+  let storedCount = labCase.unreadCounts[readerSide];
+  let unreadCount = await countDocuments(unreadQuery);
+  while (unreadCount !== storedCount) {
+    await getReference(`cases/${caseId}`).update({[`unreadCounts.${readerSide}`]: unreadCount});
+    storedCount = unreadCount;
+    unreadCount = await countDocuments(unreadQuery);
+  }
 }

@@ -22,8 +22,7 @@ export async function readDocuments(query, transaction) {
   return snapshot.docs.map(parseSnapshot);
 }
 
-/** Counts the documents that match query, inside transaction when one is given. */
-export async function countDocuments(query, transaction) {
-  const snapshot = await (transaction ? transaction.get(query.count()) : query.count().get());
+export async function countDocuments(query) {
+  const snapshot = await query.count().get();
   return snapshot.data().count;
 }
