@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useAccount} from '../account/AccountProvider';
 import {useGetLabToday} from '../cases/useGetLabToday';
 import {useIsOnline} from '../services/ConnectivityProvider';
@@ -12,7 +13,7 @@ import {buildOpenSections} from './openSections';
 import {useCaseSearch} from './search/useCaseSearch';
 
 /** Lists a search's matches, or else the cases that pass filters. Both are one list, so that rows stay mounted. */
-export function HomeCases({openCases, closedSections, searchText, filters, onChangeFilters}) {
+export const HomeCases = memo(function HomeCases({openCases, closedSections, searchText, filters, onChangeFilters}) {
   const strings = useStrings();
   const isOnline = useIsOnline();
   const {side} = useAccount();
@@ -51,4 +52,4 @@ export function HomeCases({openCases, closedSections, searchText, filters, onCha
       }
     />
   );
-}
+});

@@ -13,10 +13,10 @@ import {HomeHeader} from './HomeHeader';
 import {NoCases} from './NoCases';
 import {useHomeCases} from './useHomeCases';
 
-export function HomeScreen() {
+/** Holds the search text below useHomeCases, so that a keystroke paints before HomeCases renders again. */
+function HomeContent({casesQuery}) {
   const strings = useStrings();
   const {role, side} = useAccount();
-  const casesQuery = useHomeCases();
   const newPrescriptionAction = useNewPrescriptionAction();
   const [searchText, setSearchText] = useState('');
   const deferredSearchText = useDeferredValue(searchText);
@@ -57,4 +57,8 @@ export function HomeScreen() {
       </QueryState>
     </Screen>
   );
+}
+
+export function HomeScreen() {
+  return <HomeContent casesQuery={useHomeCases()} />;
 }

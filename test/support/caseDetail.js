@@ -10,6 +10,7 @@ export function findTimelineEntry(name, view = screen) {
 
 export async function waitForCaseToLoad(view = screen) {
   await findTimelineEntry('Sent', view);
+  await view.findByRole('img', {name: /^Tooth chart/});
   await waitFor(() => expect(view.queryAllByRole('progressbar', {name: 'Loading'}).length).toBe(0));
 }
 

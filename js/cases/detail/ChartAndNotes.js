@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {useStrings} from '../../strings/LocalizationProvider';
 import {ToothChart} from '../../teeth/ToothChart';
@@ -5,7 +6,7 @@ import {Card} from '../../ui/Card';
 import {LabeledValue} from '../../ui/LabeledValue';
 import {describeEnclosures, formatCasePatientDetails} from './describePrescription';
 
-export function ChartAndNotes({labCase}) {
+export const ChartAndNotes = memo(function ChartAndNotes({labCase}) {
   const strings = useStrings();
   const fields = [
     {label: strings.caseDetail.notes, value: labCase.notes},
@@ -26,6 +27,6 @@ export function ChartAndNotes({labCase}) {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({chartCard: {padding: 8}});

@@ -1,6 +1,7 @@
 import {useStrings} from '../../strings/LocalizationProvider';
 import {Button} from '../../ui/Button';
 import {ButtonRow} from '../../ui/ButtonRow';
+import {DeferredContent} from '../../ui/DeferredContent';
 import {IconButton} from '../../ui/IconButton';
 import {Screen} from '../../ui/screen/Screen';
 import {ScrollContent} from '../../ui/screen/ScrollContent';
@@ -30,7 +31,9 @@ export function OneColumnLayout({labCase, queries, actions, onPrint}) {
     <Screen header={header} footer={footer}>
       <ScrollContent>
         <MainSections labCase={labCase} queries={queries} heading={<PatientHeading labCase={labCase} />} />
-        <ChartAndNotes labCase={labCase} />
+        <DeferredContent>
+          <ChartAndNotes labCase={labCase} />
+        </DeferredContent>
       </ScrollContent>
     </Screen>
   );
