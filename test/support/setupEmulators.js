@@ -11,4 +11,9 @@ global.fetch = (url, options) => {
   return nodeFetch(url, {...options, headers});
 };
 
+// The Firestore emulator can fail to deliver a write that commits while a listener is starting.
+if (process.env.CI) {
+  jest.retryTimes(1, {logErrorsBeforeRetry: true});
+}
+
 afterAll(() => Promise.all(getApps().map(deleteApp)));
