@@ -3,12 +3,11 @@ import {setIsConnected} from '../nativeModules/netInfo';
 import {openCaseDetail, waitForCaseToLoad} from '../support/caseDetail';
 import {readPracticeCases} from '../support/cases';
 import {createScenario, createServiceItem} from '../support/fixtures';
-import {enterText, pressButton, pressControl} from '../support/interactions';
+import {enterText, pressButton, pressControl, pressTiles} from '../support/interactions';
 import {launchApp, terminateApp} from '../support/phoneApp';
 import {takePhoto} from '../support/photos';
 import {
   findStep,
-  pressTiles,
   reviewAndSend,
   selectTeeth,
   startCrownPrescription,

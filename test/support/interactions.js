@@ -12,3 +12,10 @@ export function pressButton(name, view) {
 export async function enterText(label, text, view = screen) {
   await fireEventAsync.changeText(await view.findByLabelText(label), text);
 }
+
+/** Presses each of the radio tiles named in labels, such as an item and a shade. */
+export async function pressTiles(...labels) {
+  for (const label of labels) {
+    await pressControl('radio', label);
+  }
+}

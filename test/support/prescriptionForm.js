@@ -1,7 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {readCollection, readDocument} from './adminDocuments';
 import {readPracticeCases} from './cases';
-import {pressButton, pressControl} from './interactions';
+import {pressButton, pressControl, pressTiles} from './interactions';
 import {launchApp} from './phoneApp';
 
 export function findStep(title) {
@@ -27,13 +27,6 @@ export async function selectTeeth(teeth, groupKindLabel = 'Single teeth') {
   await pressControl('radio', groupKindLabel);
   await pressTeeth(teeth);
   await pressButton('Next');
-}
-
-/** Presses each of the radio tiles named in labels, such as an item and a shade. */
-export async function pressTiles(...labels) {
-  for (const label of labels) {
-    await pressControl('radio', label);
-  }
 }
 
 /** Enters the scenario's crown on 36 in A2, and stays on the restorations step. */

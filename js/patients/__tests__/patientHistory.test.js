@@ -4,9 +4,9 @@ import {lapseSubscription} from '../../../test/support/accounts';
 import {readDocument, updateDocument, writeDocument} from '../../../test/support/adminDocuments';
 import {createCase} from '../../../test/support/cases';
 import {createScenario} from '../../../test/support/fixtures';
-import {enterText, pressButton} from '../../../test/support/interactions';
+import {enterText, pressButton, pressTiles} from '../../../test/support/interactions';
 import {launchApp, waitForPersistedTexts} from '../../../test/support/phoneApp';
-import {pressTiles, reviewAndSend, selectTeeth} from '../../../test/support/prescriptionForm';
+import {reviewAndSend, selectTeeth} from '../../../test/support/prescriptionForm';
 import {createEmptyDraft} from '../../outbox/drafts';
 import {generateId} from '../../utilities/generateId';
 

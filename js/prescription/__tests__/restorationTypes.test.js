@@ -1,14 +1,8 @@
 import {fireEventAsync, screen} from '@testing-library/react-native';
 import {getFullArchTeeth} from '../../../functions/domain/teeth';
 import {createScenario, createServiceItem} from '../../../test/support/fixtures';
-import {enterText, pressButton} from '../../../test/support/interactions';
-import {
-  pressTiles,
-  reviewAndSend,
-  selectTeeth,
-  startPrescription,
-  waitForSentCase,
-} from '../../../test/support/prescriptionForm';
+import {enterText, pressButton, pressTiles} from '../../../test/support/interactions';
+import {reviewAndSend, selectTeeth, startPrescription, waitForSentCase} from '../../../test/support/prescriptionForm';
 
 const CATALOGUE = [
   {name: 'Zirconia bridge', restorationType: 'bridge', unitPrice: 14000},

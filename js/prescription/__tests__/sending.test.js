@@ -5,13 +5,12 @@ import {readDocument, updateDocument} from '../../../test/support/adminDocuments
 import {findTimelineEntry} from '../../../test/support/caseDetail';
 import {readPracticeCases} from '../../../test/support/cases';
 import {createScenario, createSentCase, createServiceItem} from '../../../test/support/fixtures';
-import {enterText, pressButton} from '../../../test/support/interactions';
+import {enterText, pressButton, pressTiles} from '../../../test/support/interactions';
 import {launchApp, restartApp, waitForPersistedTexts} from '../../../test/support/phoneApp';
 import {pickPhotos} from '../../../test/support/photos';
 import {
   findStep,
   pressTeeth,
-  pressTiles,
   reviewAndSend,
   selectTeeth,
   startCrownPrescription,

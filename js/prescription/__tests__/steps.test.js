@@ -4,13 +4,12 @@ import {createDentist, createLabOwner} from '../../../test/support/accounts';
 import {updateDocument} from '../../../test/support/adminDocuments';
 import {pickDate} from '../../../test/support/datePicker';
 import {createLabLink, createPatient, createScenario, getDateInDays} from '../../../test/support/fixtures';
-import {enterText, pressButton, pressControl} from '../../../test/support/interactions';
+import {enterText, pressButton, pressControl, pressTiles} from '../../../test/support/interactions';
 import {launchApp} from '../../../test/support/phoneApp';
 import {pickPhotos} from '../../../test/support/photos';
 import {
   findStep,
   pressTeeth,
-  pressTiles,
   reviewAndSend,
   selectTeeth,
   startCrownPrescription,

@@ -1,11 +1,10 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {readCollection, writeDocument} from '../../../test/support/adminDocuments';
 import {createScenario} from '../../../test/support/fixtures';
-import {enterText, pressButton} from '../../../test/support/interactions';
+import {enterText, pressButton, pressTiles} from '../../../test/support/interactions';
 import {launchApp} from '../../../test/support/phoneApp';
 import {
   pressTeeth,
-  pressTiles,
   reviewAndSend,
   startCrownPrescription,
   waitForSentCase,

@@ -1,7 +1,7 @@
 import {act, fireEventAsync, screen} from '@testing-library/react-native';
 import {createFormControl, useForm} from 'react-hook-form';
 import {detailsSchema} from '../../../functions/domain/designDetails';
-import {enterText, pressButton, pressControl} from '../../../test/support/interactions';
+import {enterText, pressButton, pressTiles} from '../../../test/support/interactions';
 import {renderComponent} from '../../../test/support/renderComponent';
 import {ToastProvider} from '../../ui/toast/ToastProvider';
 import {DesignDetailsFields} from '../DesignDetailsFields';
@@ -27,12 +27,6 @@ async function renderLineForm(restorationType, line) {
   };
 }
 
-async function pressRadios(...names) {
-  for (const name of names) {
-    await pressControl('radio', name);
-  }
-}
-
 describe('shade', () => {
   it('preselects a guide, and no shade', async () => {
     await renderLineForm('crown');
@@ -51,14 +45,14 @@ describe('shade', () => {
   ])('stores presses on %j as "%s"', async (names, expectedShade) => {
     const form = await renderLineForm('crown');
 
-    await pressRadios(...names);
+    await pressTiles(...names);
 
     expect(form.getShade()).toBe(expectedShade);
   });
 
   it('stores free text from another guide', async () => {
     const form = await renderLineForm('crown');
-    await pressRadios('Other guide');
+    await pressTiles('Other guide');
 
     await enterText('Guide and shade', 'Chromascop 130');
 
@@ -82,7 +76,7 @@ describe('shade', () => {
 
   it.each([/^Body/, /^Stump/])('shows a missing body shade while zone %s is edited', async zoneName => {
     const form = await renderLineForm('crown', {details: {stumpShade: 'ND2'}});
-    await pressRadios(zoneName);
+    await pressTiles(zoneName);
 
     await form.flagShade();
 
@@ -95,7 +89,7 @@ describe('zones', () => {
     const form = await renderLineForm('veneer');
     await pressButton('Add zones or stump');
 
-    await pressRadios('A2', /^Cervical/, 'A3', /^Incisal/, 'B1', /^Stump/, 'ND2');
+    await pressTiles('A2', /^Cervical/, 'A3', /^Incisal/, 'B1', /^Stump/, 'ND2');
 
     expect(form.getShade()).toBe('A2');
     expect(form.getDetails()).toEqual({cervicalShade: 'A3', incisalShade: 'B1', stumpShade: 'ND2'});
@@ -105,14 +99,14 @@ describe('zones', () => {
     await renderLineForm('veneer');
     await pressButton('Add zones or stump');
 
-    await pressRadios(/^Cervical/, 'A3');
+    await pressTiles(/^Cervical/, 'A3');
 
     expect(screen.getByRole('radio', {name: 'Cervical: A3'})).toBeChecked();
   });
 
   it('clears a zone on a second press of its shade', async () => {
     const form = await renderLineForm('veneer', {details: {cervicalShade: 'A3'}});
-    await pressRadios(/^Cervical/);
+    await pressTiles(/^Cervical/);
 
     await fireEventAsync.press(screen.getByLabelText('A3'));
 
@@ -131,7 +125,7 @@ describe('zones', () => {
   it('keeps the other details when the zones are removed', async () => {
     const form = await renderLineForm('crown', {details: {cervicalShade: 'A3', stumpShade: 'ND2'}});
     await pressButton(/^Design details/);
-    await pressRadios('Chamfer');
+    await pressTiles('Chamfer');
 
     await pressButton('Use one shade');
     await pressButton('Remove');
@@ -159,7 +153,7 @@ describe('design details', () => {
 
     await enterText('Implant system', 'Straumann BLX');
     await enterText('Implant platform', 'RB');
-    await pressRadios('Screw-retained');
+    await pressTiles('Screw-retained');
 
     expect(form.getDetails()).toEqual({implantSystem: 'Straumann BLX', implantPlatform: 'RB', retention: 'screw'});
   });
@@ -169,7 +163,7 @@ describe('design details', () => {
     await pressButton(/^Design details/);
 
     await enterText('Gum shade', 'Light pink');
-    await pressRadios('Required');
+    await pressTiles('Required');
 
     expect(form.getDetails()).toEqual({gumShade: 'Light pink', tryIn: 'required'});
   });
@@ -177,7 +171,7 @@ describe('design details', () => {
   it('lists what is set while closed', async () => {
     await renderLineForm('bridge');
     await pressButton(/^Design details/);
-    await pressRadios('Ovate', 'Shoulder');
+    await pressTiles('Ovate', 'Shoulder');
 
     await pressButton(/^Design details/);
 
