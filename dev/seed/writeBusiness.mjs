@@ -11,28 +11,38 @@ import {listUploads} from './documents/planPhotos.mjs';
 import {buildReferencedDocuments} from './documents/referencedDocuments.mjs';
 import {renderPhoto} from './illustrations/renderPhoto.mjs';
 
-const ITEMS_PER_BATCH = 50;
+const ITEMS_PER_BATCH = 250;
 
-async function writeInBatches(items, addWrites) {
+async function forEachChunk(items, handleChunk) {
   for (let startIndex = 0; startIndex < items.length; startIndex += ITEMS_PER_BATCH) {
-    const batch = getFirestore().batch();
-    items.slice(startIndex, startIndex + ITEMS_PER_BATCH).forEach(item => addWrites(batch, item));
-    await batch.commit();
+    await handleChunk(items.slice(startIndex, startIndex + ITEMS_PER_BATCH));
   }
+}
+
+function writeInBatches(items, addWrite) {
+  return forEachChunk(items, chunk => {
+    const batch = getFirestore().batch();
+    chunk.forEach(item => addWrite(batch, item));
+    return batch.commit();
+  });
 }
 
 function addDocument(batch, [collectionPath, {id, ...fields}]) {
   batch.set(getReference(`${collectionPath}/${id}`), fields);
 }
 
-function addCase(batch, casePlan) {
-  const {documents, statsContribution} = buildCaseDocuments(casePlan);
-  documents
-    .filter(([collectionPath]) => !(casePlan.omitsSubcollections && collectionPath.startsWith('cases/')))
-    .forEach(document => addDocument(batch, document));
-  if (statsContribution) {
-    incrementMonthlyStats(batch, casePlan.lab.id, statsContribution);
-  }
+function listStoredDocuments({documents, omitsSubcollections}) {
+  return documents.filter(([collectionPath]) => !(omitsSubcollections && collectionPath.startsWith('cases/')));
+}
+
+/** Batches by document, because one case with a long thread exceeds the size of a request. */
+async function writeCases(casePlans) {
+  const builtCases = casePlans.map(plan => ({...plan, ...buildCaseDocuments(plan)}));
+  await writeInBatches(builtCases.flatMap(listStoredDocuments), addDocument);
+  await writeInBatches(
+    builtCases.filter(({statsContribution}) => statsContribution),
+    (batch, {lab, statsContribution}) => incrementMonthlyStats(batch, lab.id, statsContribution),
+  );
 }
 
 async function createLogin({userId, email, role, organization}, password) {
@@ -64,6 +74,6 @@ export async function writeBusiness(business, {projectId, password}) {
     ...members.map(member => createLogin(member, password)),
     ...[...casePlans, ...draftPlans].flatMap(listUploads).map(upload => storeUpload(mediaFiles, upload)),
     writeInBatches(documents, addDocument),
-    writeInBatches(casePlans, addCase),
+    forEachChunk(casePlans, writeCases),
   ]);
 }
