@@ -68,7 +68,7 @@ const useStyles = createUseStyles(({colors}) => ({
     backgroundColor: colors.surface,
   },
   dialog: {marginBottom: SCREEN_MARGIN, padding: 8, borderRadius: RADII.sheet},
-  header: {paddingLeft: SCREEN_MARGIN, paddingRight: 6, paddingTop: 12},
-  title: {flex: 1},
+  header: {alignItems: 'flex-start', paddingLeft: SCREEN_MARGIN, paddingRight: 6, paddingTop: 12},
+  title: {flex: 1, paddingVertical: 8},
   footer: {gap: 10, padding: SCREEN_MARGIN, paddingTop: 4},
 }));

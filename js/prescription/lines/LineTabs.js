@@ -35,7 +35,7 @@ export function LineTabs({lines, lineIndex, onChange}) {
     return (
       <Column gap={6}>
         <SegmentedControl label={texts.toothGroup} options={options} value={lineIndex} onChange={onChange} />
-        <Text variant="caption" color="onSurfaceVariant" isCentered numberOfLines={1}>
+        <Text variant="caption" color="onSurfaceVariant" isCentered numberOfLines={2}>
           {caption}
         </Text>
       </Column>
@@ -55,7 +55,7 @@ export function LineTabs({lines, lineIndex, onChange}) {
         <Text variant="captionStrong" isCentered>
           {titles[lineIndex]}
         </Text>
-        <Text variant="caption" color="onSurfaceVariant" isCentered numberOfLines={1}>
+        <Text variant="caption" color="onSurfaceVariant" isCentered numberOfLines={2}>
           {caption}
         </Text>
       </Column>

@@ -40,6 +40,7 @@ function TemplateButtons({templates, onApply, onManage}) {
             aria-label={texts.apply(template.name)}
             disabled={!template.serviceItem}
             onPress={() => onApply(template)}
+            style={styles.button}
           />
         ))}
       </ButtonList>
@@ -64,5 +65,6 @@ export function TemplatePicker({onApply}) {
 
 const styles = StyleSheet.create({
   scrollView: {flexGrow: 0, marginHorizontal: -SCREEN_MARGIN},
-  buttons: {gap: 8, paddingHorizontal: SCREEN_MARGIN},
+  buttons: {alignItems: 'center', gap: 8, paddingHorizontal: SCREEN_MARGIN},
+  button: {maxWidth: 288},
 });
