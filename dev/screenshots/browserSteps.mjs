@@ -3,7 +3,7 @@ import {clickButton} from './steps.mjs';
 
 // These steps act on the browser, not on the app's controls.
 
-const LETTER_PAGE_STYLE = 'html {width: 8.5in; min-height: 11in; margin: auto; padding: 36pt}';
+const LETTER_PAGE_STYLE = 'html {width: 8.5in; min-height: 11in; margin: auto; padding: 36pt; color-scheme: light}';
 
 export async function reloadPage(page) {
   await stopApp(page);

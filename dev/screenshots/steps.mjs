@@ -43,8 +43,8 @@ export function waitForText(text) {
   return page => findText(page, text).waitFor();
 }
 
-export function waitForRole(role) {
-  return page => page.getByRole(role).first().waitFor();
+export function waitForRole(role, name) {
+  return page => page.getByRole(role, {name}).first().waitFor();
 }
 
 /** This step is repeated in each view, because a resize moves the text. */

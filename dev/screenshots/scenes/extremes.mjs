@@ -1,5 +1,7 @@
-import {clickButton, closeSheet, openScreen, scrollToText} from '../steps.mjs';
+import {clickButton, closeSheet, openScreen, scrollToText, waitForRole} from '../steps.mjs';
 import {EMAILS} from './emails.mjs';
+
+const TEMPLATE_NAME = 'Full-mouth rehabilitation at an increased vertical dimension';
 
 export function getExtremeFlows({caseDetail, common, prescription, revenue}) {
   return [
@@ -18,7 +20,8 @@ export function getExtremeFlows({caseDetail, common, prescription, revenue}) {
         'prescription-templates-sheet-extreme': [closeSheet, clickButton(prescription.templates.manage)],
         // The blocked deletion applies locally, but its confirmation stays open.
         'prescription-templates-sheet-empty': [
-          clickButton(prescription.templates.delete('Full-mouth')),
+          clickButton(prescription.templates.delete(TEMPLATE_NAME)),
+          waitForRole('dialog', prescription.templates.deleteTitle(TEMPLATE_NAME)),
           clickButton(common.delete),
           clickButton(common.cancel),
         ],
