@@ -38,6 +38,9 @@
         outline-width: 2px;
         outline-offset: -2px;
       }
+      :focus-visible {
+        outline-color: #1db3b3;
+      }
     </style>
   </head>
   <body>

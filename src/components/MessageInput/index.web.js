@@ -1,5 +1,5 @@
 import {useLayoutEffect, useRef} from 'react';
-import {TextInput} from 'react-native';
+import {TextInput, useWindowDimensions} from 'react-native';
 
 // A touch keyboard has no Shift+Enter, so there Enter inserts a line break.
 function isSubmitKey({key, shiftKey, isComposing}) {
@@ -9,13 +9,14 @@ function isSubmitKey({key, shiftKey, isComposing}) {
 /** A text input that grows with its content. Enter calls onSubmitEditing, and Shift+Enter inserts a line break. */
 export function MessageInput({onSubmitEditing, ...inputProps}) {
   const textAreaRef = useRef(null);
+  const {width: windowWidth} = useWindowDimensions();
 
   useLayoutEffect(() => {
     const textArea = textAreaRef.current;
     // scrollHeight is never less than the current height.
     textArea.style.height = 'auto';
     textArea.style.height = `${textArea.scrollHeight + textArea.offsetHeight - textArea.clientHeight}px`;
-  });
+  }, [inputProps.value, inputProps.placeholder, windowWidth]);
 
   function handleKeyPress(event) {
     if (isSubmitKey(event.nativeEvent)) {
