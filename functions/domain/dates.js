@@ -1,15 +1,21 @@
 import dayjs from 'dayjs';
+import memoize from 'lodash.memoize';
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 const WEEKEND_DAY_INDEXES = [0, 6];
 
+function createDateFormat(timeZone) {
+  return new Intl.DateTimeFormat('en-US', {timeZone, year: 'numeric', month: '2-digit', day: '2-digit'});
+}
+
+// Constructing an Intl formatter takes far longer than using it.
+const getDateFormat = memoize(createDateFormat);
+
 /** Returns the YYYY-MM-DD date in timeZone at instant (a Date, epoch milliseconds or an ISO string). */
 export function getLocalDate(instant, timeZone) {
-  const [month, day, year] = new Date(instant)
-    .toLocaleDateString('en-US', {timeZone, year: 'numeric', month: '2-digit', day: '2-digit'})
-    .split('/');
+  const [month, day, year] = getDateFormat(timeZone).format(new Date(instant)).split('/');
   return `${year}-${month}-${day}`;
 }
 
@@ -50,7 +56,7 @@ export function countDaysBetween(startDate, endDate) {
 
 export function isTimeZone(timeZone) {
   try {
-    getLocalDate(0, timeZone);
+    createDateFormat(timeZone);
     return true;
   } catch {
     return false;

@@ -19,10 +19,6 @@ export function getMinorUnitDigits(currency) {
   return currencyCodes.code(currency).digits;
 }
 
-function convertToMajorUnits(minorUnits, currency) {
-  return minorUnits / 10 ** getMinorUnitDigits(currency);
-}
-
 function createAmountFormatter(currency, locale, options) {
   const digits = getMinorUnitDigits(currency);
   const numberFormat = new Intl.NumberFormat(locale, {
@@ -30,7 +26,7 @@ function createAmountFormatter(currency, locale, options) {
     maximumFractionDigits: digits,
     ...options,
   });
-  return minorUnits => numberFormat.format(convertToMajorUnits(minorUnits, currency));
+  return minorUnits => numberFormat.format(minorUnits / 10 ** digits);
 }
 
 export function createPriceFormatter(currency, locale) {
@@ -41,9 +37,13 @@ export function formatPrice(minorUnits, currency, locale) {
   return createPriceFormatter(currency, locale)(minorUnits);
 }
 
+export function createPriceInputFormatter(currency, locale) {
+  return createAmountFormatter(currency, locale, {useGrouping: false});
+}
+
 /** Formats a price for a text field. parsePrice returns minorUnits for the result. */
 export function formatPriceInput(minorUnits, currency, locale) {
-  return createAmountFormatter(currency, locale, {useGrouping: false})(minorUnits);
+  return createPriceInputFormatter(currency, locale)(minorUnits);
 }
 
 function normalizeNumberText(text) {

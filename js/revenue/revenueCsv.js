@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import {getLocalDate} from '../../functions/domain/dates';
-import {formatPriceInput} from '../../functions/domain/money';
+import {createPriceInputFormatter} from '../../functions/domain/money';
 import {getLineTotal} from '../../functions/domain/pricing';
 
 const LINE_BREAK = '\r\n';
@@ -9,7 +9,7 @@ const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 
 /** Each column's value for one line of a case. The keys select the headers in strings.revenue.columns. */
 function createColumns({currency, timeZone, strings, locale, formatTeeth}) {
-  const formatAmount = minorUnits => formatPriceInput(minorUnits, currency, locale);
+  const formatAmount = createPriceInputFormatter(currency, locale);
   return {
     completedDate: casePrice => getLocalDate(casePrice.completedAt, timeZone),
     caseNumber: casePrice => casePrice.caseNumber,

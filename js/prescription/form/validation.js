@@ -1,9 +1,13 @@
+import memoize from 'lodash.memoize';
 import {getFieldErrors} from '../../../functions/domain/fields';
 import {buildSendablePrescriptionSchema} from '../../../functions/domain/prescription';
 import {findServiceItem} from '../../../functions/domain/serviceItem';
 import {buildPrescription} from '../../outbox/drafts';
 import {getDueDate} from './estimates';
 import {buildDraftFields, quantityTextSchema} from './formValues';
+
+// zod compiles each new object schema when it first parses, and every tooth tap validates the form.
+const getSendableSchema = memoize(buildSendablePrescriptionSchema);
 
 /** Builds the draft fields that Send submits: the form's values with the due date that Review shows. */
 export function buildSentFields(values, references) {
@@ -34,7 +38,7 @@ function validateReferences({patientId, labId, lines}, {patient, lab, serviceIte
 /** Maps the path of each invalid field of values to its validation code, as the sendCase callable does. */
 export function validatePrescription(values, references) {
   const prescription = buildPrescription({...buildSentFields(values, references), draftPhotos: []});
-  const parseResult = buildSendablePrescriptionSchema(references.today).safeParse(prescription);
+  const parseResult = getSendableSchema(references.today).safeParse(prescription);
   return {...validateReferences(values, references), ...getFieldErrors(parseResult)};
 }
 
