@@ -1,24 +1,22 @@
-import {readDocument} from '../common/documents.js';
+import {readDocument, readDocumentBatch} from '../common/documents.js';
 import {createInputRefusal} from '../common/refusals.js';
 import {getLocalDate} from '../domain/dates.js';
 import {getFieldErrors} from '../domain/fields.js';
 import {getCaseIdFromPath} from '../domain/photoPaths.js';
 import {buildSendablePrescriptionSchema} from '../domain/prescription.js';
 
-/**
- * Reads the documents that prescription refers to. Only the lab is read in transaction, which orders the send against
- * the lab's deletion. Concurrent sends write the others, and would contend for their locks.
- */
-export async function readReferences(transaction, prescription, dentist) {
+/** Reads outside the transaction, because concurrent sends write these documents and would contend for their locks. */
+export async function readReferences(prescription, dentist) {
   const serviceItemIds = [...new Set(prescription.lines.map(line => line.serviceItemId))];
-  const [lab, labLink, patient, originalCase, ...serviceItems] = await Promise.all([
-    readDocument(`organizations/${prescription.labId}`, transaction),
-    readDocument(`labLinks/${dentist.orgId}_${prescription.labId}`),
-    readDocument(`patients/${prescription.patientId}`),
+  const [[labLink, patient, ...serviceItems], originalCase] = await Promise.all([
+    readDocumentBatch([
+      `labLinks/${dentist.orgId}_${prescription.labId}`,
+      `patients/${prescription.patientId}`,
+      ...serviceItemIds.map(serviceItemId => `serviceItems/${serviceItemId}`),
+    ]),
     prescription.remakeOf && readDocument(`cases/${prescription.remakeOf.caseId}`),
-    ...serviceItemIds.map(serviceItemId => readDocument(`serviceItems/${serviceItemId}`)),
   ]);
-  return {lab, labLink, patient, originalCase, serviceItems: serviceItems.filter(Boolean)};
+  return {labLink, patient, originalCase, serviceItems: serviceItems.filter(Boolean)};
 }
 
 function validateCatalogue({prescription, lab, labLink, serviceItems}) {

@@ -1,7 +1,7 @@
 import {FieldValue, getFirestore} from 'firebase-admin/firestore';
 import * as z from 'zod';
 import {defineMemberCallable} from '../common/callables.js';
-import {getReference, readDocument} from '../common/documents.js';
+import {getReference, readDocument, readDocumentBatch} from '../common/documents.js';
 import {createRefusal, parseInput} from '../common/refusals.js';
 import {idSchema} from '../domain/fields.js';
 import {prescriptionSchema} from '../domain/prescription.js';
@@ -23,10 +23,10 @@ const inputSchema = z.object({
 
 /** A repeated requestId is a client retry, which receives the response of the attempt that committed. */
 async function readCommittedResponse(transaction, {caseId, requestId}) {
-  const [statusEvent, casePrice] = await Promise.all([
-    readDocument(`cases/${caseId}/statusEvents/${requestId}`, transaction),
-    readDocument(`casePrices/${caseId}`, transaction),
-  ]);
+  const [statusEvent, casePrice] = await readDocumentBatch(
+    [`cases/${caseId}/statusEvents/${requestId}`, `casePrices/${caseId}`],
+    transaction,
+  );
   if (statusEvent?.status !== 'sent') {
     throw createRefusal('case-already-sent', `caseId ${caseId} was sent by a request other than ${requestId}`);
   }
@@ -82,9 +82,10 @@ function notifyParties(transaction, {labCase, casePrice}, dentist, estimatedTota
 
 async function submitPrescription(transaction, request, dentist) {
   const {caseId, requestId, estimatedTotalPrice, prescription} = request;
-  const [storedCase, references] = await Promise.all([
-    readDocument(`cases/${caseId}`, transaction),
-    readReferences(transaction, prescription, dentist),
+  const [[storedCase, lab], references] = await Promise.all([
+    // Locking the lab orders the send against the lab's deletion.
+    readDocumentBatch([`cases/${caseId}`, `organizations/${prescription.labId}`], transaction),
+    readReferences(prescription, dentist),
   ]);
   if (storedCase) {
     assertCaseAccess(dentist, caseId, storedCase);
@@ -96,6 +97,7 @@ async function submitPrescription(transaction, request, dentist) {
   const createdAt = new Date(storedCase?.createdAt ?? sentAt);
   const submission = {
     ...references,
+    lab,
     caseId,
     prescription: mergeUploadStates(prescription, storedCase),
     dentist,

@@ -11,6 +11,12 @@ export async function readDocument(path, transaction) {
   return parseSnapshot(await (transaction ? transaction.get(reference) : reference.get()));
 }
 
+/** Reads the documents at paths in one request, like readDocument. */
+export async function readDocumentBatch(paths, transaction) {
+  const snapshots = await (transaction ?? getFirestore()).getAll(...paths.map(getReference));
+  return snapshots.map(parseSnapshot);
+}
+
 /** Builds a query for the documents at path that match every [field, operator, value] filter. */
 export function buildQuery(path, ...filters) {
   return filters.reduce((query, filter) => query.where(...filter), getFirestore().collection(path));
