@@ -2,6 +2,7 @@ import {onSnapshot} from 'firebase/firestore';
 import {parseSnapshot} from '../../../functions/domain/snapshots';
 import {normalizeError} from '../normalizeError';
 import {buildReference} from './buildReference';
+import {createQuerySnapshotParser} from './snapshotParser';
 
 const RESTART_DELAY_MS = 5000;
 
@@ -11,11 +12,13 @@ export function createListenerRegistry(queryClient, {firestore}) {
 
   function startListener(query, {definition, cursors}) {
     const listener = {query, source: {definition, cursors}, latestSnapshot: null};
+    const parseNextSnapshot = definition.documentPath ? parseSnapshot : createQuerySnapshotParser();
     const handleSnapshot = snapshot => {
+      const data = parseNextSnapshot(snapshot);
       // Before the server has answered, a snapshot holds only what the SDK has in memory, which is often nothing.
       if (listener.latestSnapshot || !snapshot.metadata.fromCache) {
         listener.latestSnapshot = snapshot;
-        query.setData(snapshot.docs?.map(parseSnapshot) ?? parseSnapshot(snapshot));
+        query.setData(data);
       }
     };
     // Any error ends the listener. A permanent one usually means revoked access, so it discards the cached data.

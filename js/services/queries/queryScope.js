@@ -1,5 +1,5 @@
-import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
 import {QueryClient} from '@tanstack/react-query';
+import {createCachePersister} from './cachePersister';
 import {createListenerRegistry} from './listenerRegistry';
 
 function isPersistedQuery({queryKey, state}) {
@@ -15,14 +15,11 @@ export function createQueryScope({firebase, storage}, scopeId) {
     },
   });
   let isMounted = false;
-  const persister = createAsyncStoragePersister({
-    key: 'query-cache',
-    storage: {
-      getItem: key => storage.getItem(key),
-      removeItem: key => storage.removeItem(key),
-      // Writes are throttled, and one that ran after sign-out would restore the deleted cache.
-      setItem: (key, value) => (isMounted ? storage.setItem(key, value) : undefined),
-    },
+  const persister = createCachePersister({
+    getItem: key => storage.getItem(key),
+    removeItem: key => storage.removeItem(key),
+    // Writes are throttled, and one that ran after sign-out would restore the deleted cache.
+    setItem: (key, value) => (isMounted ? storage.setItem(key, value) : undefined),
   });
 
   return {
