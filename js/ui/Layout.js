@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {getGapStyle} from '../theme/sharedStyles';
 
 /** A horizontal group, centred vertically. isSpread moves the children to both ends; isFlexible fills the parent. */
 export function Row({gap = 8, isSpread, isFlexible, isWrapping, style, ...viewProps}) {
@@ -6,8 +7,7 @@ export function Row({gap = 8, isSpread, isFlexible, isWrapping, style, ...viewPr
     <View
       style={[
         styles.row,
-        // On the web, an inline gap would override a rowGap or columnGap in style.
-        {rowGap: gap, columnGap: gap},
+        getGapStyle(gap),
         isSpread && styles.spread,
         isFlexible && styles.flexible,
         isWrapping && styles.wrapping,
@@ -19,7 +19,7 @@ export function Row({gap = 8, isSpread, isFlexible, isWrapping, style, ...viewPr
 }
 
 export function Column({gap = 0, isFlexible, style, ...viewProps}) {
-  return <View style={[{gap}, isFlexible && styles.flexible, style]} {...viewProps} />;
+  return <View style={[getGapStyle(gap), isFlexible && styles.flexible, style]} {...viewProps} />;
 }
 
 const styles = StyleSheet.create({

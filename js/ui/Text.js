@@ -1,5 +1,6 @@
 import {Text as NativeText, StyleSheet} from 'react-native';
 import {useTheme} from 'react-native-paper';
+import {getColorStyle} from '../theme/sharedStyles';
 import {getThemeColor} from '../theme/themes';
 import {TYPOGRAPHY} from '../theme/typography';
 
@@ -10,7 +11,7 @@ export function Text({variant = 'body', color = 'onSurface', isCentered, isTabul
     <NativeText
       style={[
         styles[variant],
-        {color: getThemeColor(theme, color)},
+        getColorStyle(getThemeColor(theme, color)),
         isCentered && styles.centered,
         isTabular && styles.tabular,
         style,
