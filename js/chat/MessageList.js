@@ -4,6 +4,7 @@ import {useFormatters, useStrings} from '../strings/LocalizationProvider';
 import {createUseStyles} from '../theme/createUseStyles';
 import {SCREEN_MARGIN, SHADOWS} from '../theme/metrics';
 import {IconButton} from '../ui/IconButton';
+import {ListCell} from '../ui/lists/ListCell';
 import {DeleteMessageSheet} from './DeleteMessageSheet';
 import {ThreadPhotoViewer} from './ThreadPhotoViewer';
 import {ThreadRow} from './ThreadRow';
@@ -65,6 +66,7 @@ export function MessageList({listRef, rows, header, onStartReached, onShowNewest
         keyExtractor={getRowId}
         getItemType={getRowType}
         renderItem={renderRow}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={header}
         maintainVisibleContentPosition={SCROLL_POSITION_OPTIONS}
         onStartReached={onStartReached}

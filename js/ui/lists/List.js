@@ -7,6 +7,7 @@ import {FLOATING_ACTION_CLEARANCE} from '../../theme/metrics';
 import {Button} from '../Button';
 import {contentStyles} from '../screen/contentStyles';
 import {Spinner} from '../Spinner';
+import {ListCell} from './ListCell';
 
 function getItemId(item) {
   return item.id;
@@ -36,6 +37,7 @@ export function List({renderItem, header, gap = 10, pagedQuery, ...listProps}) {
     <FlashList
       keyExtractor={getItemId}
       renderItem={renderAlignedItem}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={<View style={[contentStyles.column, styles.top, header && styles.header]}>{header}</View>}
       ListFooterComponent={<ListFooter pagedQuery={pagedQuery} />}
       onEndReached={pagedQuery?.loadMore}
