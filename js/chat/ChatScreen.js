@@ -33,14 +33,30 @@ function ChatHeader({labCase}) {
   );
 }
 
+/** Holds the thread below Screen, so that a message renders neither the header nor the composer again. */
+function Thread({labCase, isWritable, listRef, onShowNewest}) {
+  const thread = useThread(labCase.id);
+  useMarkMessagesRead(labCase, thread.messages);
+  return (
+    <QueryState query={thread} skeleton={<ThreadSkeleton />}>
+      {rows => (
+        <MessageList
+          listRef={listRef}
+          rows={rows}
+          header={<ThreadHeader thread={thread} isWritable={isWritable} />}
+          onStartReached={thread.loadEarlier}
+          onShowNewest={onShowNewest}
+        />
+      )}
+    </QueryState>
+  );
+}
+
 function SentCaseChat({labCase}) {
   const strings = useStrings();
   const listRef = useRef(null);
-  const thread = useThread(labCase.id);
   const isWritable = useClockValue(now => isChatWritable(labCase, now));
   const showNewest = () => listRef.current?.scrollToEnd({animated: false});
-
-  useMarkMessagesRead(labCase, thread.messages);
 
   const footer = isWritable ? (
     <Composer caseId={labCase.id} onSent={showNewest} />
@@ -49,17 +65,7 @@ function SentCaseChat({labCase}) {
   );
   return (
     <Screen header={<ChatHeader labCase={labCase} />} footer={footer}>
-      <QueryState query={thread} skeleton={<ThreadSkeleton />}>
-        {rows => (
-          <MessageList
-            listRef={listRef}
-            rows={rows}
-            header={<ThreadHeader thread={thread} isWritable={isWritable} />}
-            onStartReached={thread.loadEarlier}
-            onShowNewest={showNewest}
-          />
-        )}
-      </QueryState>
+      <Thread labCase={labCase} isWritable={isWritable} listRef={listRef} onShowNewest={showNewest} />
     </Screen>
   );
 }

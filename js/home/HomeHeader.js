@@ -1,11 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {useAccount} from '../account/AccountProvider';
 import {NotificationBell} from '../notifications/NotificationBell';
 import {useStrings} from '../strings/LocalizationProvider';
 import {IconButton} from '../ui/IconButton';
 import {TabHeader} from '../ui/screen/TabHeader';
 
-export function HomeHeader() {
+export const HomeHeader = memo(function HomeHeader() {
   const navigation = useNavigation();
   const strings = useStrings();
   const {organization, role} = useAccount();
@@ -20,4 +21,4 @@ export function HomeHeader() {
       <NotificationBell />
     </TabHeader>
   );
-}
+});

@@ -1,6 +1,6 @@
 import {replaceEqualDeep} from '@tanstack/react-query';
 
-/** A memo comparator for list rows. One document is a different object in the results of two successive searches. */
+/** A memo comparator for props that hold documents. One document is a different object in each query's result. */
 export function arePropsDeepEqual(previousProps, nextProps) {
   return replaceEqualDeep(previousProps, nextProps) === previousProps;
 }

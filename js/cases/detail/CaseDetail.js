@@ -1,7 +1,8 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {PhotoViewerProvider} from '../../photos/PhotoViewerProvider';
 import {useIsWideLayout} from '../../theme/useIsWideLayout';
 import {Column} from '../../ui/Layout';
+import {arePropsDeepEqual} from '../../utilities/arePropsDeepEqual';
 import {useActionButtons} from './actions/useActionButtons';
 import {useCaseSheet} from './actions/useCaseSheet';
 import {OneColumnLayout} from './OneColumnLayout';
@@ -10,7 +11,8 @@ import {useCaseQueries} from './useCaseQueries';
 
 const TWO_COLUMN_MIN_WIDTH = 660;
 
-export function CaseDetail({labCase}) {
+/** Each of its queries renders it again, so its larger sections are memoized. */
+export const CaseDetail = memo(function CaseDetail({labCase}) {
   const queries = useCaseQueries(labCase);
   const {openSheet, sheet} = useCaseSheet(labCase, queries);
   const actions = useActionButtons(labCase, queries, openSheet);
@@ -29,4 +31,4 @@ export function CaseDetail({labCase}) {
       {sheet}
     </Column>
   );
-}
+}, arePropsDeepEqual);

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {OPEN_STATUSES} from '../../../functions/domain/caseStatus';
 import {useAccount} from '../../account/AccountProvider';
 import {LinesCard} from '../../restorations/LinesCard';
@@ -9,7 +10,7 @@ function addUnitPrice(line, casePrice) {
 }
 
 /** The case's line summaries, which need no further read. Amounts appear only with casePrice. */
-export function CaseLines({labCase, casePrice}) {
+export const CaseLines = memo(function CaseLines({labCase, casePrice}) {
   const canAmend = useAccount().role === 'dentist' && OPEN_STATUSES.includes(labCase.status);
   return (
     <LinesCard
@@ -18,4 +19,4 @@ export function CaseLines({labCase, casePrice}) {
       renderLineAction={line => canAmend && <AmendLineButton caseId={labCase.id} line={line} />}
     />
   );
-}
+});

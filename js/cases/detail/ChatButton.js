@@ -1,11 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {useAccount} from '../../account/AccountProvider';
 import {useStrings} from '../../strings/LocalizationProvider';
 import {CollapsibleButton} from '../../ui/CollapsibleButton';
 import {getUnreadCount} from '../getUnreadCount';
 
 /** It stays enabled after a lapse, because the thread remains readable. */
-export function ChatButton({labCase, icon}) {
+export const ChatButton = memo(function ChatButton({labCase, icon}) {
   const navigation = useNavigation();
   const strings = useStrings();
   const unreadCount = getUnreadCount(labCase, useAccount().side);
@@ -22,4 +23,4 @@ export function ChatButton({labCase, icon}) {
       onPress={() => navigation.navigate('Chat', {caseId: labCase.id})}
     />
   );
-}
+});

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {describeDetails} from '../../restorations/describeLine';
 import {LineDetails} from '../../restorations/LineDetails';
 import {useStrings} from '../../strings/LocalizationProvider';
@@ -7,7 +8,7 @@ import {Column} from '../../ui/Layout';
 import {Text} from '../../ui/Text';
 import {joinDetails} from '../../utilities/joinDetails';
 
-export function LineDetailsCard({lines}) {
+export const LineDetailsCard = memo(function LineDetailsCard({lines}) {
   const strings = useStrings();
   const {formatTeeth} = useToothFormatters();
   const detailedLines = lines.filter(line => describeDetails(line, strings).length > 0);
@@ -26,4 +27,4 @@ export function LineDetailsCard({lines}) {
       ))}
     </Card>
   );
-}
+});

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useFormatters, useStrings} from '../../../strings/LocalizationProvider';
 import {useMinTextWidthStyle} from '../../../theme/useMinTextWidthStyle';
 import {LabeledValue} from '../../../ui/LabeledValue';
@@ -12,7 +13,7 @@ function CaseDate({label, date, color}) {
   return date && <LabeledValue label={label} value={formatDate(date)} variant="subtitle" color={color} style={style} />;
 }
 
-export function CaseDates({labCase}) {
+export const CaseDates = memo(function CaseDates({labCase}) {
   const strings = useStrings();
   const getLabToday = useGetLabToday();
   const today = getLabToday(labCase);
@@ -30,4 +31,4 @@ export function CaseDates({labCase}) {
       )}
     </Row>
   );
-}
+});

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {useAccount} from '../../../account/AccountProvider';
 import {Column, Row} from '../../../ui/Layout';
@@ -5,7 +6,7 @@ import {Text} from '../../../ui/Text';
 import {StatusPill} from '../../StatusPill';
 import {formatOtherParty} from '../describePrescription';
 
-export function PatientHeading({labCase}) {
+export const PatientHeading = memo(function PatientHeading({labCase}) {
   const {side} = useAccount();
   return (
     <Column gap={2}>
@@ -20,6 +21,6 @@ export function PatientHeading({labCase}) {
       </Text>
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({name: {flexShrink: 1}});

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {useFormatters, useStrings} from '../../../strings/LocalizationProvider';
 import {useToothFormatters} from '../../../teeth/useToothFormatters';
@@ -33,7 +34,7 @@ function TimelineEntry({entry: {icon, tone, title, at, actorName, details}, isLa
   );
 }
 
-export function Timeline({labCase, statusEvents, amendments}) {
+export const Timeline = memo(function Timeline({labCase, statusEvents, amendments}) {
   const strings = useStrings();
   const context = {strings, formatters: useFormatters(), toothFormatters: useToothFormatters()};
   const entries = buildTimeline({labCase, statusEvents, amendments}, context);
@@ -44,7 +45,7 @@ export function Timeline({labCase, statusEvents, amendments}) {
       ))}
     </Card>
   );
-}
+});
 
 const useStyles = createUseStyles(({colors}) => ({
   entry: {flexDirection: 'row', gap: 12},
