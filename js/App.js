@@ -1,9 +1,9 @@
 import {ErrorBoundary} from 'react-error-boundary';
 import {AppRegistry} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import appConfig from '../app.json';
+import {KeyboardProvider} from '../src/components/Keyboard';
 import {SessionProvider} from './account/session/SessionProvider';
 import {SessionGate} from './navigation/SessionGate';
 import {ConnectivityProvider} from './services/ConnectivityProvider';

@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {StatusBar, StyleSheet, View} from 'react-native';
-import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {KeyboardAwareScrollView} from '../../src/components/Keyboard';
 import {ArchArtwork} from '../teeth/ArchArtwork';
 import {createUseStyles} from '../theme/createUseStyles';
 import {RADII, SCREEN_MARGIN} from '../theme/metrics';

@@ -1,8 +1,8 @@
 import {Pressable, StyleSheet, View} from 'react-native';
-import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useFocusRestoration} from '../../src/components/FocusRestoration';
+import {KeyboardAvoidingView} from '../../src/components/Keyboard';
 import {useStrings} from '../strings/LocalizationProvider';
 import {createUseStyles} from '../theme/createUseStyles';
 import {RADII, SCREEN_MARGIN} from '../theme/metrics';
@@ -17,7 +17,7 @@ import {useSlideInStyle} from './useSlideInStyle';
 
 const SLIDE_DISTANCE = 48;
 
-function SheetPanel({title, onClose, footer, children}) {
+function SheetPanel({title, onClose, footer, isScrollable = true, children}) {
   const styles = useStyles();
   const strings = useStrings();
   const insets = useSafeAreaInsets();
@@ -38,14 +38,17 @@ function SheetPanel({title, onClose, footer, children}) {
           </Text>
           <IconButton icon="close" label={strings.common.close} color="onSurfaceVariant" onPress={onClose} />
         </Row>
-        <SheetContent>{children}</SheetContent>
+        {isScrollable ? <SheetContent>{children}</SheetContent> : children}
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
     </KeyboardAvoidingView>
   );
 }
 
-/** A bottom sheet, or a dialog in the wide layout. It is open while it is rendered. */
+/**
+ * A bottom sheet, or a dialog in the wide layout. It is open while it is rendered.
+ * isScrollable is false for children that scroll by themselves.
+ */
 export function Sheet(props) {
   useFocusRestoration();
   return (

@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {ScrollView, StyleSheet, TextInput, View} from 'react-native';
-import {KeyboardEvents} from 'react-native-keyboard-controller';
+import {KeyboardEvents} from '../../src/components/Keyboard';
 import {SCREEN_MARGIN} from '../theme/metrics';
 import {RevealViewContext, useRevealView} from './useRevealView';
 

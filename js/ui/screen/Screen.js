@@ -1,7 +1,7 @@
 import {createContext, useContext} from 'react';
 import {View} from 'react-native';
-import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {KeyboardAvoidingView} from '../../../src/components/Keyboard';
 import {createUseStyles} from '../../theme/createUseStyles';
 import {SCREEN_MARGIN} from '../../theme/metrics';
 import {CollapsibleButton} from '../CollapsibleButton';
@@ -10,11 +10,8 @@ import {contentStyles} from './contentStyles';
 /** The element that every Screen shows under its header: the offline and read-only banners. */
 export const ScreenBannerContext = createContext(null);
 
-/**
- * The frame of every screen: safe areas, header, banners, a toolbar that does not scroll, the content, and a footer
- * that stays above the keyboard. floatingAction takes Button props.
- */
-export function Screen({header, toolbar, footer, floatingAction, children}) {
+/** The safe areas, header and banners above a ScreenBody. */
+export function ScreenFrame({header, children}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const banner = useContext(ScreenBannerContext);
@@ -26,8 +23,19 @@ export function Screen({header, toolbar, footer, floatingAction, children}) {
       <View style={contentStyles.column}>
         {header}
         {banner}
-        {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
       </View>
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A toolbar that does not scroll, the content, and a footer above the keyboard. floatingAction takes Button props. */
+export function ScreenBody({toolbar, footer, floatingAction, children}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <>
+      {toolbar && <View style={[contentStyles.column, styles.toolbar]}>{toolbar}</View>}
       <View style={styles.content}>
         {children}
         {floatingAction && (
@@ -37,7 +45,15 @@ export function Screen({header, toolbar, footer, floatingAction, children}) {
       <View style={[footer && styles.footerBar, {paddingBottom: insets.bottom}]}>
         {footer && <View style={[contentStyles.column, styles.footer]}>{footer}</View>}
       </View>
-    </KeyboardAvoidingView>
+    </>
+  );
+}
+
+export function Screen({header, ...bodyProps}) {
+  return (
+    <ScreenFrame header={header}>
+      <ScreenBody {...bodyProps} />
+    </ScreenFrame>
   );
 }
 

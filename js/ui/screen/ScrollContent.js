@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
+import {KeyboardAwareScrollView} from '../../../src/components/Keyboard';
 import {FLOATING_ACTION_CLEARANCE} from '../../theme/metrics';
 import {RevealViewContext, useRevealView} from '../useRevealView';
 import {contentStyles} from './contentStyles';
