@@ -4,11 +4,10 @@ import {useStrings} from '../strings/LocalizationProvider';
 import {EmptyState} from '../ui/EmptyState';
 import {QueryState} from '../ui/QueryState';
 import {Screen} from '../ui/screen/Screen';
-import {ScrollContent} from '../ui/screen/ScrollContent';
 import {TabHeader} from '../ui/screen/TabHeader';
 import {getServiceItemsQuery} from './catalogueQueries';
 import {ConnectCodeCard} from './ConnectCodeCard';
-import {ServiceItemGroups} from './ServiceItemGroups';
+import {ServiceItemList} from './ServiceItemList';
 
 export function CatalogueScreen({navigation}) {
   const strings = useStrings();
@@ -28,15 +27,13 @@ export function CatalogueScreen({navigation}) {
       floatingAction={hasItems && newItemAction}>
       <QueryState query={serviceItemsQuery}>
         {serviceItems => (
-          <ScrollContent hasFloatingAction={hasItems}>
-            <ConnectCodeCard />
-            <ServiceItemGroups
-              serviceItems={serviceItems}
-              currency={organization.currency}
-              onPressItem={({id}) => navigation.navigate('EditServiceItem', {serviceItemId: id})}
-            />
-            {!hasItems && <EmptyState icon="tag-outline" {...strings.catalogue.empty} action={newItemAction} />}
-          </ScrollContent>
+          <ServiceItemList
+            serviceItems={serviceItems}
+            currency={organization.currency}
+            header={<ConnectCodeCard />}
+            onPressItem={({id}) => navigation.navigate('EditServiceItem', {serviceItemId: id})}
+            ListEmptyComponent={<EmptyState icon="tag-outline" {...strings.catalogue.empty} action={newItemAction} />}
+          />
         )}
       </QueryState>
     </Screen>

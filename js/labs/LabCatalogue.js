@@ -1,22 +1,22 @@
 import {getActiveServiceItemsQuery} from '../catalogue/catalogueQueries';
-import {ServiceItemGroups} from '../catalogue/ServiceItemGroups';
+import {ServiceItemList} from '../catalogue/ServiceItemList';
 import {useLiveQuery} from '../services/queries/useLiveQuery';
 import {useStrings} from '../strings/LocalizationProvider';
 import {EmptyState} from '../ui/EmptyState';
 import {QueryState} from '../ui/QueryState';
 
-export function LabCatalogue({lab}) {
+export function LabCatalogue({lab, header}) {
   const strings = useStrings();
   const serviceItemsQuery = useLiveQuery(getActiveServiceItemsQuery(lab.id));
+  const renderEmptyState = () => <EmptyState icon="tag-outline" {...strings.labs.noItems} />;
   return (
-    <QueryState query={serviceItemsQuery}>
-      {serviceItems =>
-        serviceItems.length > 0 ? (
-          <ServiceItemGroups serviceItems={serviceItems} currency={lab.currency} />
-        ) : (
-          <EmptyState icon="tag-outline" {...strings.labs.noItems} />
-        )
-      }
-    </QueryState>
+    <ServiceItemList
+      serviceItems={serviceItemsQuery.data ?? []}
+      currency={lab.currency}
+      header={header}
+      // Its rows are not controls, so without it the list cannot be scrolled by keyboard.
+      tabIndex={0}
+      ListEmptyComponent={<QueryState query={serviceItemsQuery}>{renderEmptyState}</QueryState>}
+    />
   );
 }

@@ -1,7 +1,6 @@
 import {useStrings} from '../strings/LocalizationProvider';
 import {IdentityCard} from '../ui/IdentityCard';
 import {Screen} from '../ui/screen/Screen';
-import {ScrollContent} from '../ui/screen/ScrollContent';
 import {StackHeader} from '../ui/screen/StackHeader';
 import {UnavailableScreen} from '../ui/screen/UnavailableScreen';
 import {LabCatalogue} from './LabCatalogue';
@@ -16,13 +15,15 @@ export function LabDetailScreen({route}) {
   if (!lab) {
     return <UnavailableScreen title={strings.labs.lab} query={labsQuery} />;
   }
+  const header = (
+    <>
+      <IdentityCard name={lab.name} subtitle={strings.labs.pricesIn(lab.currency)} />
+      <LabContactDetails lab={lab} />
+    </>
+  );
   return (
     <Screen header={<StackHeader title={strings.labs.lab} />}>
-      <ScrollContent>
-        <IdentityCard name={lab.name} subtitle={strings.labs.pricesIn(lab.currency)} />
-        <LabContactDetails lab={lab} />
-        <LabCatalogue lab={lab} />
-      </ScrollContent>
+      <LabCatalogue lab={lab} header={header} />
     </Screen>
   );
 }

@@ -5,13 +5,12 @@ import {useAccount} from '../account/AccountProvider';
 import {useLiveQuery} from '../services/queries/useLiveQuery';
 import {usePagedQuery} from '../services/queries/usePagedQuery';
 import {useFormatters, useStrings} from '../strings/LocalizationProvider';
-import {GroupedList} from '../ui/lists/GroupedList';
+import {SectionedList} from '../ui/lists/SectionedList';
 import {QueryState} from '../ui/QueryState';
 import {UnavailableScreen} from '../ui/screen/UnavailableScreen';
-import {SectionHeader} from '../ui/SectionHeader';
 import {joinDetails} from '../utilities/joinDetails';
 import {AmountRow} from './AmountRow';
-import {PracticeSubtotals} from './PracticeSubtotals';
+import {buildPracticeSection} from './practiceSection';
 import {RevenueCard} from './RevenueCard';
 import {RevenueFrame} from './RevenueFrame';
 import {getCompletedPricesQuery, getMonthStatsQuery} from './revenueQueries';
@@ -33,8 +32,6 @@ const CasePriceRow = memo(function CasePriceRow({casePrice}) {
   );
 });
 
-const renderCasePriceRow = casePrice => <CasePriceRow casePrice={casePrice} />;
-
 export function RevenueMonthScreen({route}) {
   const {month} = route.params;
   const strings = useStrings();
@@ -49,22 +46,23 @@ export function RevenueMonthScreen({route}) {
     return <UnavailableScreen title={strings.revenue.title} query={statsQuery} />;
   }
   const {revenue, completedCount} = practice ? monthStats.practices[practice.id] : monthStats;
-  const header = (
-    <>
-      <RevenueCard label={practice?.name ?? strings.revenue.allPractices} revenue={revenue} />
-      <SectionHeader title={strings.revenue.byPractice} />
-      <PracticeSubtotals monthStats={monthStats} selectedPracticeId={practice?.id ?? null} onSelect={setPractice} />
-      <SectionHeader title={strings.revenue.completedCases} detail={completedCount} />
-    </>
-  );
+  const sections = [
+    buildPracticeSection({monthStats, selectedPracticeId: practice?.id ?? null, onSelect: setPractice}, strings),
+    {
+      id: 'cases',
+      title: strings.revenue.completedCases,
+      detail: completedCount,
+      items: pricesQuery.data ?? [],
+      renderItem: casePrice => <CasePriceRow casePrice={casePrice} />,
+    },
+  ];
   return (
     <RevenueFrame title={formatMonth(month)} subtitle={practice?.name} exportScope={{month, practice}} hasCases>
-      <GroupedList
-        data={pricesQuery.data ?? []}
-        renderRow={renderCasePriceRow}
-        header={header}
+      <SectionedList
+        sections={sections}
+        header={<RevenueCard label={practice?.name ?? strings.revenue.allPractices} revenue={revenue} />}
         pagedQuery={pricesQuery}
-        ListEmptyComponent={pricesQuery.data ? null : <QueryState query={pricesQuery} />}
+        {...(!pricesQuery.data && {ListFooterComponent: <QueryState query={pricesQuery} />})}
       />
     </RevenueFrame>
   );

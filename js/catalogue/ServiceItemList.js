@@ -1,11 +1,10 @@
-import {Fragment, useContext} from 'react';
+import {useContext} from 'react';
 import {StyleSheet} from 'react-native';
 import {useFormatters, useStrings} from '../strings/LocalizationProvider';
 import {Column} from '../ui/Layout';
 import {ListRow} from '../ui/lists/ListRow';
-import {RowGroup} from '../ui/lists/RowGroup';
+import {SectionedList} from '../ui/lists/SectionedList';
 import {DetailParamsContext} from '../ui/screen/DetailParamsContext';
-import {SectionHeader} from '../ui/SectionHeader';
 import {SelectionOutline} from '../ui/SelectionOutline';
 import {Text} from '../ui/Text';
 import {joinDetails} from '../utilities/joinDetails';
@@ -35,28 +34,29 @@ function ServiceItemRow({serviceItem, currency, isSelected, onPress}) {
   );
 }
 
-/** A price list, grouped by restoration type. Rows are buttons when onPressItem is given. */
-export function ServiceItemGroups({serviceItems, currency, onPressItem}) {
+/** A price list, grouped by restoration type. Rows are buttons when onPressItem is given. Other props go to List. */
+export function ServiceItemList({serviceItems, currency, onPressItem, ...listProps}) {
   const strings = useStrings();
   const selectedItemId = useContext(DetailParamsContext)?.serviceItemId;
-  return groupServiceItems(serviceItems).map(group => (
-    <Fragment key={group.name}>
-      <SectionHeader title={strings.catalogue.groups[group.name]} detail={group.serviceItems.length} />
-      <RowGroup>
-        {group.serviceItems.map(serviceItem => (
-          <Fragment key={serviceItem.id}>
-            <ServiceItemRow
-              serviceItem={serviceItem}
-              currency={currency}
-              isSelected={serviceItem.id === selectedItemId}
-              onPress={onPressItem}
-            />
-            {serviceItem.id === selectedItemId && <SelectionOutline />}
-          </Fragment>
-        ))}
-      </RowGroup>
-    </Fragment>
-  ));
+
+  function renderItem(serviceItem) {
+    const isSelected = serviceItem.id === selectedItemId;
+    return (
+      <>
+        <ServiceItemRow serviceItem={serviceItem} currency={currency} isSelected={isSelected} onPress={onPressItem} />
+        {isSelected && <SelectionOutline />}
+      </>
+    );
+  }
+
+  const sections = groupServiceItems(serviceItems).map(({name, serviceItems: items}) => ({
+    id: name,
+    title: strings.catalogue.groups[name],
+    detail: items.length,
+    items,
+    renderItem,
+  }));
+  return <SectionedList sections={sections} {...listProps} />;
 }
 
 const styles = StyleSheet.create({price: {alignItems: 'flex-end'}});
