@@ -1,16 +1,30 @@
-import {useCallback, useRef, useState} from 'react';
+import {useCallback, useContext, useRef, useState} from 'react';
 import {useAccount} from '../account/AccountProvider';
 import {useStrings} from '../strings/LocalizationProvider';
 import {EmptyState} from '../ui/EmptyState';
 import {SearchField} from '../ui/forms/SearchField';
 import {QueryState} from '../ui/QueryState';
+import {DetailParamsContext} from '../ui/screen/DetailParamsContext';
 import {Screen} from '../ui/screen/Screen';
 import {ScrollContent} from '../ui/screen/ScrollContent';
 import {TabHeader} from '../ui/screen/TabHeader';
+import {SectionHeader} from '../ui/SectionHeader';
+import {SelectionOutline} from '../ui/SelectionOutline';
 import {NoPatientResults} from './NoPatientResults';
 import {PatientList} from './PatientList';
+import {PatientRow} from './PatientRow';
 import {PatientSheet} from './PatientSheet';
 import {usePatientSearch} from './usePatientSearch';
+
+function SelectablePatientRow({patient, onPress}) {
+  const isSelected = useContext(DetailParamsContext)?.patientId === patient.id;
+  return (
+    <>
+      <PatientRow patient={patient} aria-current={isSelected} onPress={onPress} />
+      {isSelected && <SelectionOutline />}
+    </>
+  );
+}
 
 export function PatientsScreen({navigation}) {
   const strings = useStrings();
@@ -55,7 +69,14 @@ export function PatientsScreen({navigation}) {
       floatingAction={!hasNoPatients && newPatientAction}>
       <QueryState query={search}>
         {patients =>
-          patients.length > 0 && <PatientList listRef={listRef} search={search} onPressPatient={openPatient} />
+          patients.length > 0 && (
+            <PatientList
+              ref={listRef}
+              search={search}
+              header={<SectionHeader title={search.isSearching ? strings.patients.matches : strings.patients.recent} />}
+              renderPatient={patient => <SelectablePatientRow patient={patient} onPress={openPatient} />}
+            />
+          )
         }
       </QueryState>
       {hasNoPatients && (

@@ -9,9 +9,9 @@ import {TileField} from '../../ui/forms/TileField';
 import {SwitchRow} from '../../ui/lists/SwitchRow';
 import {buildOptions} from '../../utilities/buildOptions';
 import {useFieldValue, usePrescription} from '../form/PrescriptionContext';
+import {StepBody} from '../layout/StepBody';
 import {StepColumns} from '../layout/StepColumns';
 import {StepFooter} from '../layout/StepFooter';
-import {StepScreen} from '../layout/StepScreen';
 import {DueDateCard} from './DueDateCard';
 
 function NotesCard({control}) {
@@ -72,7 +72,7 @@ function EnclosuresCard({control}) {
 export const DetailsStep = memo(function DetailsStep() {
   const {control} = usePrescription().form;
   return (
-    <StepScreen footer={<StepFooter />}>
+    <StepBody footer={<StepFooter />}>
       <StepColumns
         first={
           <>
@@ -82,6 +82,6 @@ export const DetailsStep = memo(function DetailsStep() {
         }
         second={<EnclosuresCard control={control} />}
       />
-    </StepScreen>
+    </StepBody>
   );
 });

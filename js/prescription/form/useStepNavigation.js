@@ -1,34 +1,39 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useMemo, useRef, useState} from 'react';
+import {useDeferredValue, useEffect, useMemo, useRef, useState} from 'react';
 import {STEP_NAMES} from './steps';
 
 // The header, Android's back button and the browser's dispatch GO_BACK, and the iOS gesture dispatches POP.
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
-/** Holds the position {stepName, lineIndex?}. A back action goes back one step; any other action leaves the form. */
+/**
+ * Returns {steps, requestedStepName}. steps.position, {stepName, lineIndex?}, follows a request once its step has
+ * rendered. A back action goes back one step; any other action leaves the form.
+ */
 export function useStepNavigation(getInitialPosition) {
   const navigation = useNavigation();
-  const [position, setPosition] = useState(getInitialPosition);
+  const [requestedPosition, requestPosition] = useState(getInitialPosition);
+  const position = useDeferredValue(requestedPosition);
   const isClosingRef = useRef(false);
+  const requestedIndex = STEP_NAMES.indexOf(requestedPosition.stepName);
   const stepIndex = STEP_NAMES.indexOf(position.stepName);
 
   useEffect(
     () =>
       navigation.addListener('beforeRemove', event => {
-        if (stepIndex > 0 && !isClosingRef.current && BACK_ACTION_TYPES.includes(event.data.action.type)) {
+        if (requestedIndex > 0 && !isClosingRef.current && BACK_ACTION_TYPES.includes(event.data.action.type)) {
           event.preventDefault();
-          setPosition({stepName: STEP_NAMES[stepIndex - 1]});
+          requestPosition({stepName: STEP_NAMES[requestedIndex - 1]});
         }
       }),
-    [navigation, stepIndex],
+    [navigation, requestedIndex],
   );
 
-  return useMemo(
+  const steps = useMemo(
     () => ({
       position,
       stepIndex,
-      openPosition: setPosition,
-      openNextStep: () => setPosition({stepName: STEP_NAMES[stepIndex + 1]}),
+      openPosition: requestPosition,
+      openNextStep: () => requestPosition({stepName: STEP_NAMES[stepIndex + 1]}),
       closeForm() {
         // The user may already have left while a save was in flight.
         if (navigation.isFocused()) {
@@ -39,4 +44,5 @@ export function useStepNavigation(getInitialPosition) {
     }),
     [navigation, position, stepIndex],
   );
+  return {steps, requestedStepName: requestedPosition.stepName};
 }

@@ -1,14 +1,14 @@
-import {Fragment, useState} from 'react';
+import {useState} from 'react';
 import {useStrings} from '../../strings/LocalizationProvider';
 import {Notice} from '../../ui/Notice';
 import {QueryState} from '../../ui/QueryState';
 import {SectionHeader} from '../../ui/SectionHeader';
-import {Sheet} from '../../ui/Sheet';
 import {CardSkeleton} from '../../ui/Skeleton';
 import {useFieldValue, usePrescription} from '../form/PrescriptionContext';
 import {useCatalogue} from '../form/useReferences';
+import {CatalogueSheet} from './CatalogueSheet';
 import {ItemTiles} from './ItemTiles';
-import {groupItemsByFit, suggestItems} from './suggestItems';
+import {suggestItems} from './suggestItems';
 import {useOrderedItemNames} from './useOrderedItemNames';
 
 function LabItems({lab, serviceItems, line, onSelect}) {
@@ -27,20 +27,15 @@ function LabItems({lab, serviceItems, line, onSelect}) {
   return (
     <>
       <SectionHeader title={title} action={suggestions.length < serviceItems.length && listAction} />
-      <ItemTiles label={title} serviceItems={suggestions} {...tileProps} />
+      <ItemTiles role="radiogroup" aria-label={title} serviceItems={suggestions} {...tileProps} />
       {isListOpen && (
-        <Sheet title={lab.name} onClose={() => setIsListOpen(false)}>
-          {groupItemsByFit(serviceItems, line.groupKind).map(group => (
-            <Fragment key={group.name}>
-              <SectionHeader title={strings.catalogue.groups[group.name]} />
-              <ItemTiles
-                label={strings.catalogue.groups[group.name]}
-                serviceItems={group.serviceItems}
-                {...tileProps}
-              />
-            </Fragment>
-          ))}
-        </Sheet>
+        <CatalogueSheet
+          title={lab.name}
+          serviceItems={serviceItems}
+          groupKind={line.groupKind}
+          onClose={() => setIsListOpen(false)}
+          {...tileProps}
+        />
       )}
     </>
   );

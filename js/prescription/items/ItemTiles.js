@@ -33,9 +33,9 @@ function ItemTile({serviceItem, currency, isSelected, onPress}) {
   );
 }
 
-export function ItemTiles({label, serviceItems, currency, selectedId, onSelect}) {
+export function ItemTiles({serviceItems, currency, selectedId, onSelect, ...viewProps}) {
   return (
-    <Row isWrapping role="radiogroup" aria-label={label} style={styles.grid}>
+    <Row isWrapping style={styles.grid} {...viewProps}>
       {serviceItems.map(serviceItem => (
         <ItemTile
           key={serviceItem.id}

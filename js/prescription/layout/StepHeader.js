@@ -13,12 +13,13 @@ import {useFieldValue, usePrescription} from '../form/PrescriptionContext';
 import {STEP_NAMES} from '../form/steps';
 import {DeleteDraftButton} from './DeleteDraftButton';
 
-export const StepHeader = memo(function StepHeader() {
+export const StepHeader = memo(function StepHeader({stepName}) {
   const styles = useStyles();
   const texts = useStrings().prescription;
   const showToast = useShowToast();
   const {steps, draftWriter, isResumed} = usePrescription();
   const patientName = useFieldValue('patientName');
+  const stepIndex = STEP_NAMES.indexOf(stepName);
   const saveAction = useAction(draftWriter.saveDraft, {
     requiresNetwork: false,
     onSuccess: () => {
@@ -30,8 +31,8 @@ export const StepHeader = memo(function StepHeader() {
   return (
     <>
       <StackHeader
-        title={texts.steps[steps.position.stepName]}
-        subtitle={joinDetails(texts.stepOfCount(steps.stepIndex + 1, STEP_NAMES.length), patientName)}>
+        title={texts.steps[stepName]}
+        subtitle={joinDetails(texts.stepOfCount(stepIndex + 1, STEP_NAMES.length), patientName)}>
         {isResumed && <DeleteDraftButton patientName={patientName} />}
         <CollapsibleButton
           collapsedIcon="content-save-outline"
@@ -42,8 +43,8 @@ export const StepHeader = memo(function StepHeader() {
         />
       </StackHeader>
       <Row aria-hidden gap={4} style={styles.progress}>
-        {STEP_NAMES.map((stepName, index) => (
-          <View key={stepName} style={[styles.segment, index <= steps.stepIndex && styles.reachedSegment]} />
+        {STEP_NAMES.map((name, index) => (
+          <View key={name} style={[styles.segment, index <= stepIndex && styles.reachedSegment]} />
         ))}
       </Row>
     </>

@@ -1,8 +1,8 @@
 import {memo, useState} from 'react';
 import {useLineFields, usePrescription} from '../form/PrescriptionContext';
 import {findLineError, validatePrescription} from '../form/validation';
+import {StepBody} from '../layout/StepBody';
 import {StepFooter} from '../layout/StepFooter';
-import {StepScreen} from '../layout/StepScreen';
 import {LineFields} from './LineFields';
 import {LineTabs} from './LineTabs';
 
@@ -29,11 +29,11 @@ export const LinesStep = memo(function LinesStep() {
   }
 
   return (
-    <StepScreen
+    <StepBody
       contentKey={`${lineIndex}:${line?.id}`}
       toolbar={line && <LineTabs lines={lines} lineIndex={lineIndex} onChange={setSelectedIndex} />}
       footer={<StepFooter onNext={openNextLineOrStep} />}>
       {line && <LineFields line={line} lineIndex={lineIndex} onLineAdded={() => setSelectedIndex(lineIndex + 1)} />}
-    </StepScreen>
+    </StepBody>
   );
 });

@@ -1,11 +1,11 @@
-import {memo, useCallback} from 'react';
+import {memo, useCallback, useRef} from 'react';
 import {useStrings} from '../../strings/LocalizationProvider';
+import {ScreenBody} from '../../ui/screen/Screen';
 import {Text} from '../../ui/Text';
 import {useShowToast} from '../../ui/toast/ToastProvider';
 import {useFieldValue, usePrescription} from '../form/PrescriptionContext';
 import {validatePrescription} from '../form/validation';
 import {StepFooter} from '../layout/StepFooter';
-import {StepScreen} from '../layout/StepScreen';
 import {LabPicker} from './LabPicker';
 import {PatientPicker} from './PatientPicker';
 
@@ -29,6 +29,16 @@ export const PatientStep = memo(function PatientStep() {
   const texts = useStrings().prescription;
   const showToast = useShowToast();
   const {form, references, steps} = usePrescription();
+  const listRef = useRef(null);
+
+  // Both errors are in the list's header.
+  const flagFields = useCallback(
+    fieldNames => {
+      form.trigger(fieldNames);
+      listRef.current.scrollToTop();
+    },
+    [form],
+  );
 
   const selectPatient = useCallback(
     patient => {
@@ -43,21 +53,21 @@ export const PatientStep = memo(function PatientStep() {
       if (labId) {
         steps.openNextStep();
       } else {
-        form.trigger('labId');
+        flagFields(['labId']);
       }
     },
-    [form, steps, texts, showToast],
+    [form, steps, texts, showToast, flagFields],
   );
 
   function checkStep() {
     const fieldErrors = validatePrescription(form.getValues(), references);
-    form.trigger(['patientId', 'labId']);
+    flagFields(['patientId', 'labId']);
     return !fieldErrors.patientId && !fieldErrors.labId;
   }
 
   return (
-    <StepScreen footer={<StepFooter summary={<PartiesSummary />} checkStep={checkStep} />}>
-      <PatientPicker header={<LabPicker />} onSelect={selectPatient} />
-    </StepScreen>
+    <ScreenBody footer={<StepFooter summary={<PartiesSummary />} checkStep={checkStep} />}>
+      <PatientPicker listRef={listRef} header={<LabPicker />} onSelect={selectPatient} />
+    </ScreenBody>
   );
 });

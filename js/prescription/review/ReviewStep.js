@@ -8,7 +8,7 @@ import {useAction} from '../../ui/useAction';
 import {usePrescription} from '../form/PrescriptionContext';
 import {findFirstInvalidPosition} from '../form/steps';
 import {findLineError, validatePrescription} from '../form/validation';
-import {StepScreen} from '../layout/StepScreen';
+import {StepBody} from '../layout/StepBody';
 import {PrescriptionSummary} from './PrescriptionSummary';
 import {SendButton} from './SendButton';
 
@@ -43,7 +43,7 @@ export function ReviewStep({photos, photoImport}) {
   }
 
   return (
-    <StepScreen
+    <StepBody
       footer={<SendButton isBusy={sendAction.isPending} disabled={photoImport.isProcessing} onPress={submitForm} />}>
       <PhotoImportProgress photoImport={photoImport} />
       <PrescriptionSummary
@@ -53,6 +53,6 @@ export function ReviewStep({photos, photoImport}) {
         onEdit={stepName => steps.openPosition({stepName})}
         renderLineAction={renderLineError}
       />
-    </StepScreen>
+    </StepBody>
   );
 }

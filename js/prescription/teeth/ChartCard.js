@@ -4,6 +4,7 @@ import {CHART_HEIGHT, CHART_WIDTH} from '../../teeth/chart/chartGeometry';
 import {ToothChart} from '../../teeth/ToothChart';
 import {useStackHeaderHeight} from '../../theme/useStackHeaderHeight';
 import {Card} from '../../ui/Card';
+import {useToothGroups} from './useToothGroups';
 
 /** The height of the step's progress bar, toolbar and footer. */
 const STEP_FRAME_HEIGHT = 190;
@@ -11,6 +12,7 @@ const MIN_CHART_WIDTH = 300;
 
 /** Fits both arches on the screen, unless the teeth would become too small to press. */
 export function ChartCard(chartProps) {
+  const lines = useToothGroups();
   const {height} = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const headerHeight = useStackHeaderHeight();
@@ -19,7 +21,7 @@ export function ChartCard(chartProps) {
   return (
     <Card style={styles.card}>
       <View style={[styles.chart, {maxWidth}]}>
-        <ToothChart {...chartProps} />
+        <ToothChart lines={lines} {...chartProps} />
       </View>
     </Card>
   );

@@ -2,6 +2,7 @@ import {StyleSheet} from 'react-native';
 import {useStrings} from '../../strings/LocalizationProvider';
 import {Text} from '../../ui/Text';
 import {useVoiceOverAnnouncement} from '../../ui/useVoiceOverAnnouncement';
+import {useToothGroups} from './useToothGroups';
 
 function getHintName({groupKind, lines, anchorTooth}) {
   if (anchorTooth) {
@@ -11,9 +12,10 @@ function getHintName({groupKind, lines, anchorTooth}) {
 }
 
 /** Says what the next press does, or why the last one failed. Both share one row, so that the chart does not move. */
-export function SelectionHint({selection, errorName}) {
+export function SelectionHint({groupKind, anchorTooth, errorName}) {
   const texts = useStrings().prescription;
-  const message = errorName ? texts.selectionErrors[errorName] : texts.selectionHints[getHintName(selection)];
+  const hintName = getHintName({groupKind, anchorTooth, lines: useToothGroups()});
+  const message = errorName ? texts.selectionErrors[errorName] : texts.selectionHints[hintName];
   useVoiceOverAnnouncement(message);
   return (
     <Text

@@ -3,8 +3,10 @@ import {useStrings} from '../../strings/LocalizationProvider';
 import {useToothFormatters} from '../../teeth/useToothFormatters';
 import {Text} from '../../ui/Text';
 import {joinDetails} from '../../utilities/joinDetails';
+import {useToothGroups} from './useToothGroups';
 
-export function SelectionSummary({lines}) {
+export function SelectionSummary() {
+  const lines = useToothGroups();
   const strings = useStrings();
   const {notationName, formatGroupTitle, formatToothNumbers} = useToothFormatters();
   const toothCount = getLinesTeeth(lines).length;

@@ -3,31 +3,28 @@ import {GROUP_KINDS} from '../../../functions/domain/prescription';
 import {triggerHaptic} from '../../../src/components/Haptics';
 import {useStrings} from '../../strings/LocalizationProvider';
 import {includesPrimaryTeeth} from '../../teeth/chart/toothStates';
-import {RowGroup} from '../../ui/lists/RowGroup';
-import {SwitchRow} from '../../ui/lists/SwitchRow';
 import {SegmentedControl} from '../../ui/SegmentedControl';
 import {buildOptions} from '../../utilities/buildOptions';
-import {useLineFields} from '../form/PrescriptionContext';
+import {StepBody} from '../layout/StepBody';
 import {StepColumns} from '../layout/StepColumns';
 import {StepFooter} from '../layout/StepFooter';
-import {StepScreen} from '../layout/StepScreen';
 import {removeLine} from '../lines/lineEdits';
 import {useLineEditor} from '../lines/useLineEditor';
 import {ChartCard} from './ChartCard';
+import {PrimaryTeethSwitch} from './PrimaryTeethSwitch';
 import {SelectionHint} from './SelectionHint';
 import {SelectionSummary} from './SelectionSummary';
 import {ToothGroupList} from './ToothGroupList';
 import {pressTooth} from './toothSelection';
 
+/** Its parts watch the lines themselves, so that a tooth tap does not render the step's frame again. */
 export const TeethStep = memo(function TeethStep() {
   const texts = useStrings().prescription;
-  const lines = useLineFields(['id', 'groupKind', 'teeth', 'ponticTeeth', 'itemName']);
   const {getLines, confirmLines, removalSheet} = useLineEditor();
-  const [groupKind, setGroupKind] = useState(lines.at(-1)?.groupKind ?? 'single');
+  const [groupKind, setGroupKind] = useState(() => getLines().at(-1)?.groupKind ?? 'single');
   const [anchorTooth, setAnchorTooth] = useState(null);
   const [errorName, setErrorName] = useState(null);
-  const hasSelectedPrimaryTeeth = includesPrimaryTeeth(lines);
-  const [hasPrimaryTeeth, setHasPrimaryTeeth] = useState(hasSelectedPrimaryTeeth);
+  const [hasPrimaryTeeth, setHasPrimaryTeeth] = useState(() => includesPrimaryTeeth(getLines()));
 
   function reportError(nextErrorName) {
     setErrorName(nextErrorName);
@@ -50,7 +47,7 @@ export const TeethStep = memo(function TeethStep() {
   }
 
   function checkStep() {
-    const isComplete = !anchorTooth && lines.length > 0;
+    const isComplete = !anchorTooth && getLines().length > 0;
     if (!isComplete) {
       reportError(anchorTooth ? 'unfinishedBridge' : 'noTeeth');
     }
@@ -58,7 +55,7 @@ export const TeethStep = memo(function TeethStep() {
   }
 
   return (
-    <StepScreen
+    <StepBody
       toolbar={
         <>
           <SegmentedControl
@@ -67,35 +64,22 @@ export const TeethStep = memo(function TeethStep() {
             value={groupKind}
             onChange={changeGroupKind}
           />
-          <SelectionHint selection={{groupKind, lines, anchorTooth}} errorName={errorName} />
+          <SelectionHint groupKind={groupKind} anchorTooth={anchorTooth} errorName={errorName} />
         </>
       }
-      footer={<StepFooter summary={<SelectionSummary lines={lines} />} checkStep={checkStep} />}>
+      footer={<StepFooter summary={<SelectionSummary />} checkStep={checkStep} />}>
       <StepColumns
         first={
-          <ChartCard
-            lines={lines}
-            anchorTooth={anchorTooth}
-            hasPrimaryTeeth={hasPrimaryTeeth}
-            onPressTooth={handlePressTooth}
-          />
+          <ChartCard anchorTooth={anchorTooth} hasPrimaryTeeth={hasPrimaryTeeth} onPressTooth={handlePressTooth} />
         }
         second={
           <>
-            <RowGroup>
-              <SwitchRow
-                title={texts.primaryTeeth}
-                subtitle={texts.primaryTeethHint}
-                value={hasPrimaryTeeth}
-                disabled={hasSelectedPrimaryTeeth}
-                onChange={setHasPrimaryTeeth}
-              />
-            </RowGroup>
-            <ToothGroupList lines={lines} onRemove={lineId => confirmLines(removeLine(getLines(), lineId))} />
+            <PrimaryTeethSwitch value={hasPrimaryTeeth} onChange={setHasPrimaryTeeth} />
+            <ToothGroupList onRemove={lineId => confirmLines(removeLine(getLines(), lineId))} />
           </>
         }
       />
       {removalSheet}
-    </StepScreen>
+    </StepBody>
   );
 });

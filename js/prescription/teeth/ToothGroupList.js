@@ -1,3 +1,4 @@
+import {memo, useDeferredValue} from 'react';
 import {formatPontics} from '../../restorations/describeLine';
 import {useStrings} from '../../strings/LocalizationProvider';
 import {useToothFormatters} from '../../teeth/useToothFormatters';
@@ -6,6 +7,7 @@ import {ListRow} from '../../ui/lists/ListRow';
 import {RowGroup} from '../../ui/lists/RowGroup';
 import {SectionHeader} from '../../ui/SectionHeader';
 import {joinDetails} from '../../utilities/joinDetails';
+import {useToothGroups} from './useToothGroups';
 
 function ToothGroupRow({line, onRemove}) {
   const strings = useStrings();
@@ -30,7 +32,7 @@ function ToothGroupRow({line, onRemove}) {
   );
 }
 
-export function ToothGroupList({lines, onRemove}) {
+const ToothGroupRows = memo(function ToothGroupRows({lines, onRemove}) {
   const strings = useStrings();
   const {notationName} = useToothFormatters();
   return (
@@ -45,4 +47,10 @@ export function ToothGroupList({lines, onRemove}) {
       </>
     )
   );
+});
+
+/** It updates after the chart has been painted. */
+export function ToothGroupList({onRemove}) {
+  const lines = useDeferredValue(useToothGroups());
+  return <ToothGroupRows lines={lines} onRemove={onRemove} />;
 }

@@ -1,7 +1,7 @@
 import {useEffect, useId} from 'react';
 import {AccessibilityInfo, StyleSheet} from 'react-native';
-import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {KeyboardStickyView} from '../../../src/components/Keyboard';
 import {SCREEN_MARGIN, SHADOWS} from '../../theme/metrics';
 import {Notice} from '../Notice';
 import {useToastStore} from './ToastProvider';
