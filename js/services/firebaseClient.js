@@ -1,6 +1,6 @@
 import {initializeApp} from 'firebase/app';
 import {initializeAuth} from 'firebase/auth';
-import {getFirestore} from 'firebase/firestore';
+import {initializeFirestore, memoryEagerGarbageCollector, memoryLocalCache} from 'firebase/firestore';
 import {getFunctions} from 'firebase/functions';
 import {createAuthPersistence} from '../../src/components/AuthPersistence';
 
@@ -10,7 +10,10 @@ export function createFirebaseClient({options, storage, appName}) {
   return {
     app,
     auth: initializeAuth(app, {persistence: createAuthPersistence(storage)}),
-    firestore: getFirestore(app),
+    // The default cache keeps released documents and scans them for each query, which makes a paged export quadratic.
+    firestore: initializeFirestore(app, {
+      localCache: memoryLocalCache({garbageCollector: memoryEagerGarbageCollector()}),
+    }),
     functions: getFunctions(app),
   };
 }
