@@ -4,6 +4,7 @@ import {useStrings} from '../strings/LocalizationProvider';
 import {EmptyState} from '../ui/EmptyState';
 import {QueryState} from '../ui/QueryState';
 import {Screen} from '../ui/screen/Screen';
+import {ScrollContent} from '../ui/screen/ScrollContent';
 import {TabHeader} from '../ui/screen/TabHeader';
 import {getServiceItemsQuery} from './catalogueQueries';
 import {ConnectCodeCard} from './ConnectCodeCard';
@@ -26,15 +27,21 @@ export function CatalogueScreen({navigation}) {
       header={<TabHeader overline={organization.name} title={strings.catalogue.title} />}
       floatingAction={hasItems && newItemAction}>
       <QueryState query={serviceItemsQuery}>
-        {serviceItems => (
-          <ServiceItemList
-            serviceItems={serviceItems}
-            currency={organization.currency}
-            header={<ConnectCodeCard />}
-            onPressItem={({id}) => navigation.navigate('EditServiceItem', {serviceItemId: id})}
-            ListEmptyComponent={<EmptyState icon="tag-outline" {...strings.catalogue.empty} action={newItemAction} />}
-          />
-        )}
+        {serviceItems =>
+          hasItems ? (
+            <ServiceItemList
+              serviceItems={serviceItems}
+              currency={organization.currency}
+              header={<ConnectCodeCard />}
+              onPressItem={({id}) => navigation.navigate('EditServiceItem', {serviceItemId: id})}
+            />
+          ) : (
+            <ScrollContent>
+              <ConnectCodeCard />
+              <EmptyState icon="tag-outline" {...strings.catalogue.empty} action={newItemAction} />
+            </ScrollContent>
+          )
+        }
       </QueryState>
     </Screen>
   );
