@@ -10,20 +10,17 @@ import {useGetLabToday} from './useGetLabToday';
 
 const SectionHeaderRow = memo(SectionHeader);
 
-function buildCaseRow(labCase) {
-  return {id: labCase.id, type: 'case', labCase};
-}
-
+/** A case is its own row, so that FlashList skips the cell of an unchanged one. */
 function buildSectionRows(section) {
   const {id, cases, pagedQuery} = section;
   const hasNextPage = pagedQuery && hasUnloadedPages(pagedQuery);
   const footerRows = hasNextPage ? [{id: `${id}:footer`, type: 'footer', section}] : [];
-  const rows = [...cases.map(buildCaseRow), ...footerRows];
+  const rows = [...cases, ...footerRows];
   return rows.length > 0 ? [{id: `${id}:header`, type: 'header', section}, ...rows] : [];
 }
 
 function getRowType(row) {
-  return row.type;
+  return row.type ?? 'case';
 }
 
 /**
@@ -34,7 +31,7 @@ export function CaseList({cases, sections, isPatientHidden, renderActions, ...li
   const navigation = useNavigation();
   const getLabToday = useGetLabToday();
   const selectedCaseId = useContext(DetailParamsContext)?.caseId;
-  const rows = useMemo(() => sections?.flatMap(buildSectionRows) ?? cases.map(buildCaseRow), [cases, sections]);
+  const rows = useMemo(() => sections?.flatMap(buildSectionRows) ?? cases, [cases, sections]);
 
   const openCase = useCallback(
     ({id, status}) => navigation.navigate(status === 'draft' ? 'Prescription' : 'CaseDetail', {caseId: id}),
@@ -42,7 +39,8 @@ export function CaseList({cases, sections, isPatientHidden, renderActions, ...li
   );
 
   const renderRow = useCallback(
-    ({item: {type, section, labCase}}) => {
+    ({item: row}) => {
+      const {type, section} = row;
       if (type === 'header') {
         return <SectionHeaderRow title={section.title} detail={section.count} />;
       }
@@ -51,9 +49,9 @@ export function CaseList({cases, sections, isPatientHidden, renderActions, ...li
       }
       return (
         <CaseCard
-          labCase={labCase}
-          today={getLabToday(labCase)}
-          isSelected={labCase.id === selectedCaseId}
+          labCase={row}
+          today={getLabToday(row)}
+          isSelected={row.id === selectedCaseId}
           isPatientHidden={isPatientHidden}
           renderActions={renderActions}
           onPress={openCase}

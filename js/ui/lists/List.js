@@ -9,6 +9,11 @@ import {contentStyles} from '../screen/contentStyles';
 import {Spinner} from '../Spinner';
 import {ListCell} from './ListCell';
 
+// FlashList's default on the phone. On the web it would mount twice as many rows outside the viewport.
+const DRAW_DISTANCE = 250;
+// FlashList fills the viewport in batches, with a layout after each. Its default of 2 takes five passes.
+const OVERRIDE_PROPS = {initialDrawBatchSize: 5};
+
 function getItemId(item) {
   return item.id;
 }
@@ -38,6 +43,8 @@ export function List({renderItem, header, gap = 10, pagedQuery, ...listProps}) {
       keyExtractor={getItemId}
       renderItem={renderAlignedItem}
       CellRendererComponent={ListCell}
+      drawDistance={DRAW_DISTANCE}
+      overrideProps={OVERRIDE_PROPS}
       ListHeaderComponent={<View style={[contentStyles.column, styles.top, header && styles.header]}>{header}</View>}
       ListFooterComponent={<ListFooter pagedQuery={pagedQuery} />}
       onEndReached={pagedQuery?.loadMore}
